@@ -1,0 +1,17 @@
+import type {Ref} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+export type VideoPlayerHandle = {seekTo(positionMs: number): void};
+
+/** Fits the video inside its bounds and shows no controls. */
+export type VideoPlayerProps = {
+  ref?: Ref<VideoPlayerHandle>;
+  uri: string;
+  isPaused: boolean;
+  /** Called for each `uri`, once `seekTo` works. */
+  onLoad(durationMs: number): void;
+  onProgress(positionMs: number): void;
+  onEnd(): void;
+  onError(): void;
+  style?: StyleProp<ViewStyle>;
+};
