@@ -1,0 +1,28 @@
+import type {Schema} from 'yup';
+
+export type FieldSchemas<Record> = {
+  [Field in keyof Record]?: Schema<Record[Field]>;
+};
+
+/** Returns the fields of `stored` that pass their own schema, so that one invalid field loses no other. */
+export function pickValidFields<Record>(
+  schemas: FieldSchemas<Record>,
+  stored: object,
+): Partial<Record> {
+  const schemaByField = new Map<string, Schema | undefined>(
+    Object.entries(schemas),
+  );
+  const validEntries = Object.entries(stored).filter(([field, value]) =>
+    schemaByField.get(field)?.isValidSync(value, {strict: true}),
+  );
+  return Object.fromEntries(validEntries) as Partial<Record>;
+}
+
+/** Returns undefined for malformed JSON. */
+export function parseStoredJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
