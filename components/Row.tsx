@@ -1,0 +1,72 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../helpers/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {ProBadge} from './ProBadge';
+
+export type RowProps = {
+  title: string;
+  detail?: string;
+  /** An icon also makes the title bold. */
+  icon?: IconName;
+  isLocked?: boolean;
+  isDimmed?: boolean;
+  /** The trailing control or value. It moves to a line of its own when the row is too narrow. */
+  children?: ReactNode;
+};
+
+export function Row({
+  title,
+  detail,
+  icon,
+  isLocked,
+  isDimmed,
+  children,
+}: RowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} color="accent" size={24} />}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText
+              variant={icon ? 'bodyStrong' : 'body'}
+              color={isDimmed ? 'textSecondary' : 'text'}
+              style={styles.title}>
+              {title}
+            </AppText>
+            {isLocked && <ProBadge />}
+          </View>
+          {detail !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 9,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  texts: {flexGrow: 1, flexBasis: 96, gap: 1},
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  title: {flexShrink: 1},
+});

@@ -1,0 +1,84 @@
+import {
+  PRO_PRODUCT_ID,
+  type Entitlement,
+} from '../domain/entitlement/entitlement';
+import {CodedError} from '../domain/errors';
+import type {Billing} from '../services/Billing';
+import {createEmitter} from './createEmitter';
+
+export const BILLING_OUTCOMES = [
+  'succeed',
+  'cancel',
+  'slow',
+  'unreachable',
+  'pending',
+] as const;
+
+export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+
+export type FakeBilling = Billing & {
+  outcome: BillingOutcome;
+  isOwned: boolean;
+  /** Changes the ownership outside a call, as an approval or a refund does. */
+  emitOwnership(isOwned: boolean): void;
+};
+
+const SLOW_DELAY_MS = 5000;
+
+export function createFakeBilling({
+  outcome = 'succeed',
+  isOwned = false,
+}: Partial<Pick<FakeBilling, 'outcome' | 'isOwned'>> = {}): FakeBilling {
+  const updates = createEmitter<Entitlement>();
+
+  function createEntitlement(): Entitlement {
+    return {
+      isPro: billing.isOwned,
+      productId: PRO_PRODUCT_ID,
+      expiresAt: null,
+      lastVerifiedAt: new Date().toISOString(),
+    };
+  }
+
+  async function waitForStore(): Promise<void> {
+    if (billing.outcome === 'unreachable') {
+      throw new CodedError('billing/unreachable', 'outcome is "unreachable"');
+    }
+    if (billing.outcome === 'slow') {
+      await new Promise<void>(resolve => setTimeout(resolve, SLOW_DELAY_MS));
+    }
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    await waitForStore();
+    return createEntitlement();
+  }
+
+  const billing: FakeBilling = {
+    outcome,
+    isOwned,
+    getEntitlement,
+    restore: getEntitlement,
+    addEntitlementListener: updates.subscribe,
+    async getProduct(productId) {
+      await waitForStore();
+      return {productId, price: '$9.99'};
+    },
+    async purchase() {
+      await waitForStore();
+      if (billing.outcome === 'cancel') {
+        return {status: 'cancelled'};
+      }
+      if (billing.outcome === 'pending') {
+        return {status: 'pending'};
+      }
+      billing.isOwned = true;
+      return {status: 'purchased', entitlement: createEntitlement()};
+    },
+    emitOwnership(nextIsOwned) {
+      billing.isOwned = nextIsOwned;
+      updates.emit(createEntitlement());
+    },
+  };
+  return billing;
+}

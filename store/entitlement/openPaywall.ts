@@ -1,0 +1,52 @@
+import {
+  getLockedFeature,
+  type ProFeature,
+  type TierOption,
+} from '../../domain/entitlement/tierRules';
+import {addAppListener} from '../listeners';
+import {openScreen, screenClosed} from '../navigation';
+import {selectIsTakeActive} from '../recording/slice';
+import {toastShown} from '../toast';
+import type {AppThunk} from '../types';
+import {selectIsPro} from './slice';
+
+/** Resolves when the Paywall closes, with whether the user has Pro, so that the caller can apply the tapped option. */
+export function openPaywall(
+  feature: ProFeature | null,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (selectIsTakeActive(getState())) {
+      dispatch(toastShown({code: 'recording/lockedDuringTake'}));
+      return false;
+    }
+    await dispatch(openScreen({name: 'Paywall', params: {feature}}));
+    return new Promise(resolve => {
+      dispatch(
+        addAppListener({
+          predicate: action =>
+            screenClosed.match(action) && action.payload === 'Paywall',
+          effect: (_action, {unsubscribe}) => {
+            unsubscribe();
+            resolve(selectIsPro(getState()));
+          },
+        }),
+      );
+    });
+  };
+}
+
+/** Calls `applyOption` at once if the tier allows `option`, and otherwise after a purchase in the Paywall. */
+export function requestOption(
+  option: TierOption,
+  applyOption: () => void,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const lockedFeature = getLockedFeature(option, selectIsPro(getState()));
+    if (
+      lockedFeature === null ||
+      (await dispatch(openPaywall(lockedFeature)))
+    ) {
+      applyOption();
+    }
+  };
+}

@@ -1,0 +1,113 @@
+import {createSlice, type PayloadAction, type Reducer} from '@reduxjs/toolkit';
+import {boolean} from 'yup';
+import type {PermissionName, PermissionStatus} from '../services/Permissions';
+import type {Services} from '../services/Services';
+import {addAppListener} from './listeners';
+import {persistFields} from './persistence';
+import {appForegrounded, appLaunched} from './system';
+import type {AppThunk, RootState} from './types';
+
+export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
+
+export type PermissionsState = {
+  statuses: PermissionStatuses;
+  hasCompletedGate: boolean;
+  isGateVisible: boolean;
+};
+
+const initialState: PermissionsState = {
+  statuses: {
+    camera: 'notRequested',
+    microphone: 'notRequested',
+    photos: 'notRequested',
+  },
+  hasCompletedGate: false,
+  isGateVisible: false,
+};
+
+function hasCaptureAccess({camera, microphone}: PermissionStatuses): boolean {
+  return camera === 'granted' && microphone === 'granted';
+}
+
+const permissionsSlice = createSlice({
+  name: 'permissions',
+  initialState,
+  reducers: {
+    statusesChanged(
+      state,
+      {payload}: PayloadAction<Partial<PermissionStatuses>>,
+    ) {
+      Object.assign(state.statuses, payload);
+      state.isGateVisible ||= !hasCaptureAccess(state.statuses);
+    },
+    gateCompleted(state) {
+      if (hasCaptureAccess(state.statuses)) {
+        state.hasCompletedGate = true;
+        state.isGateVisible = false;
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(appLaunched, state => {
+      // Photo access is optional, so it brings up the gate on the first launch only.
+      state.isGateVisible ||=
+        !state.hasCompletedGate && state.statuses.photos !== 'granted';
+      state.hasCompletedGate ||= !state.isGateVisible;
+    });
+  },
+});
+
+const {statusesChanged} = permissionsSlice.actions;
+export const {gateCompleted} = permissionsSlice.actions;
+
+export function createPermissionsReducer({
+  keyValueStorage,
+}: Services): Reducer<PermissionsState> {
+  const schemas = {hasCompletedGate: boolean().required()};
+  return persistFields(
+    'permissions',
+    permissionsSlice.reducer,
+    schemas,
+    keyValueStorage,
+  );
+}
+
+export const selectPermissionStatuses = (
+  state: RootState,
+): PermissionStatuses => state.permissions.statuses;
+export const selectIsGateVisible = (state: RootState): boolean =>
+  state.permissions.isGateVisible;
+export const selectHasCaptureAccess = (state: RootState): boolean =>
+  hasCaptureAccess(state.permissions.statuses);
+
+export function refreshPermissions(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {permissions}) => {
+    const [camera, microphone, photos] = await Promise.all([
+      permissions.getStatus('camera'),
+      permissions.getStatus('microphone'),
+      permissions.getStatus('photos'),
+    ]);
+    dispatch(statusesChanged({camera, microphone, photos}));
+  };
+}
+
+export function requestPermission(
+  name: PermissionName,
+): AppThunk<Promise<PermissionStatus>> {
+  return async (dispatch, _getState, {permissions}) => {
+    const status = await permissions.requestAccess(name);
+    dispatch(statusesChanged({[name]: status}));
+    return status;
+  };
+}
+
+export function watchPermissions(): AppThunk {
+  return dispatch => {
+    dispatch(
+      addAppListener({
+        actionCreator: appForegrounded,
+        effect: () => dispatch(refreshPermissions()),
+      }),
+    );
+  };
+}

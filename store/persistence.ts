@@ -1,0 +1,36 @@
+import type {Reducer} from '@reduxjs/toolkit';
+import {
+  persistReducer,
+  type PersistConfig,
+  type PersistedState,
+} from 'redux-persist';
+import {
+  parseStoredJson,
+  pickValidFields,
+  type FieldSchemas,
+} from '../domain/validation';
+import type {KeyValueStorage} from '../services/KeyValueStorage';
+
+const SCHEMA_VERSION = 1;
+
+/** Stores the fields named in `schemas` under `persist:<key>`. An invalid stored field keeps its default. */
+export function persistFields<State extends object>(
+  key: string,
+  reducer: Reducer<State>,
+  schemas: FieldSchemas<State>,
+  storage: KeyValueStorage,
+): Reducer<State> {
+  // The typings of redux-persist omit `deserialize`.
+  const config: PersistConfig<State> & {deserialize(text: string): unknown} = {
+    key,
+    storage,
+    version: SCHEMA_VERSION,
+    whitelist: Object.keys(schemas),
+    // After a timeout, defaults would overwrite a record that is only slow to load.
+    timeout: 0,
+    deserialize: parseStoredJson,
+    migrate: async stored =>
+      (stored && pickValidFields(schemas, stored)) as PersistedState,
+  };
+  return persistReducer(config, reducer) as unknown as Reducer<State>;
+}

@@ -1,0 +1,40 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {DowngradeReason, EffectiveFormat} from '../domain/format/types';
+import type {RootState} from './types';
+
+export type ToastCode =
+  | 'camera/modeUnsupported'
+  | 'camera/controlUnsupported'
+  | 'camera/torchUnavailable'
+  | 'camera/torchBackOnly'
+  | 'recording/lockedDuringTake';
+
+export type Toast =
+  | {code: ToastCode}
+  | {
+      code: 'format/downgraded';
+      reason: DowngradeReason;
+      format: EffectiveFormat;
+    };
+
+export type ToastState = {current: Toast | null};
+
+const initialState: ToastState = {current: null};
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState,
+  reducers: {
+    toastShown(state, {payload}: PayloadAction<Toast>) {
+      state.current = payload;
+    },
+    toastExpired(state) {
+      state.current = null;
+    },
+  },
+});
+
+export const {toastShown, toastExpired} = toastSlice.actions;
+
+export const selectToast = (state: RootState): Toast | null =>
+  state.toast.current;
