@@ -1,0 +1,3 @@
+export function LutPanel(): null {
+  return null;
+}

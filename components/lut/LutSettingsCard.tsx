@@ -1,0 +1,3 @@
+export function LutSettingsCard(): null {
+  return null;
+}
