@@ -26,6 +26,8 @@ type Props = {
   subtitle?: ReactNode;
   /** Scrolls when the sheet would not fit. */
   children: ReactNode;
+  /** Set when `children` is a virtualized list, which must not be inside a scroll view. */
+  hasList?: boolean;
   /** Stays visible below the content. */
   footer?: ReactNode;
 };
@@ -39,6 +41,7 @@ export function Sheet({
   title,
   subtitle,
   children,
+  hasList = false,
   footer,
 }: Props): ReactElement {
   const intl = useIntl();
@@ -101,12 +104,16 @@ export function Sheet({
             )}
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.scroll}
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        {hasList ? (
+          children
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.scroll}
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
         {footer && <View style={styles.footer}>{footer}</View>}
         <View style={styles.closeButton}>
           <IconButton

@@ -1,5 +1,5 @@
 import type {NumericRange} from 'bothways-recorder';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {clamp} from '../domain/math';
@@ -18,6 +18,8 @@ type Props = {
   accessibilityStep?: number;
   /** The value that the filled part of the track starts at. Defaults to `range.min`. */
   origin?: number;
+  /** Set inside a parent that is rotated 90° clockwise, where a drag along the track is vertical. */
+  isRotated?: boolean;
   onChange(value: number): void;
   /** Called after the last `onChange` of a drag, a tap or a screen reader action. */
   onRelease?(value: number): void;
@@ -35,17 +37,22 @@ export function Slider({
   step,
   accessibilityStep = step,
   origin = min,
+  isRotated = false,
   onChange,
   onRelease,
   style,
 }: Props): ReactElement {
   const [trackWidth, setTrackWidth] = useState(0);
+  const viewRef = useRef<View>(null);
+  const windowTop = useRef(0);
   const roundValue = (rawValue: number): number =>
     clamp(Number((Math.round(rawValue / step) * step).toFixed(6)), min, max);
-  const getValueAt = (x: number): number =>
-    roundValue(
+  const getValueAt = (touch: {x: number; absoluteY: number}): number => {
+    const x = isRotated ? touch.absoluteY - windowTop.current : touch.x;
+    return roundValue(
       min + ((x - THUMB_SIZE / 2) / Math.max(trackWidth, 1)) * (max - min),
     );
+  };
   const getOffset = (trackValue: number): number =>
     max > min ? clamp((trackValue - min) / (max - min), 0, 1) * trackWidth : 0;
   const commitValue = (nextValue: number): void => {
@@ -53,20 +60,29 @@ export function Slider({
     onRelease?.(nextValue);
   };
 
-  // The horizontal threshold leaves vertical drags to a surrounding scroll view.
   const drag = Gesture.Pan()
     .withTestId(label)
     .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({x}) => onChange(getValueAt(x)))
-    .onEnd(({x}) => commitValue(getValueAt(x)));
+    .onUpdate(touch => onChange(getValueAt(touch)))
+    .onEnd(touch => commitValue(getValueAt(touch)));
+  if (isRotated) {
+    drag
+      .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onBegin(() =>
+        viewRef.current?.measureInWindow((_x, y) => (windowTop.current = y)),
+      );
+  } else {
+    // The horizontal threshold leaves vertical drags to a surrounding scroll view.
+    drag.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+  }
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart(({x}) => commitValue(getValueAt(x)));
+    .onStart(touch => commitValue(getValueAt(touch)));
 
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
+        ref={viewRef}
         {...getAdjustableProps(label, valueText, direction =>
           commitValue(roundValue(value + direction * accessibilityStep)),
         )}
