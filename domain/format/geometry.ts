@@ -6,6 +6,8 @@ const PORTRAIT_SIZES: Record<Resolution, Size> = {
   '4k': {width: 2160, height: 3840},
 };
 
+export const WHOLE_FRAME: Rect = {x: 0, y: 0, width: 1, height: 1};
+
 /** The part of the portrait clip that TikTok, Reels and Shorts leave clear of their controls. */
 export const PORTRAIT_SAFE_ZONE: Rect = {
   x: 55 / 1080,

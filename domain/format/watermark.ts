@@ -1,12 +1,10 @@
 import type {Rect} from 'bothways-recorder';
-import {getOutputSize, PORTRAIT_SAFE_ZONE} from './geometry';
+import {getOutputSize, PORTRAIT_SAFE_ZONE, WHOLE_FRAME} from './geometry';
 import type {ClipOrientation} from './types';
 
 // In pixels of a 1080p clip. The size has the aspect ratio of the watermark image.
 const WATERMARK_SIZE = {width: 320, height: 80};
 const MARGINS: Record<ClipOrientation, number> = {portrait: 16, landscape: 48};
-
-const WHOLE_FRAME: Rect = {x: 0, y: 0, width: 1, height: 1};
 
 /** At the bottom right of the landscape frame and of the portrait safe zone. */
 export function getWatermarkRect(orientation: ClipOrientation): Rect {
