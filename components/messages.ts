@@ -16,9 +16,9 @@ export const messages = defineMessages({
 });
 
 export const toastMessages: MessageMap<ToastCode> = defineMessages({
-  'camera/modeUnsupported': {
-    id: 'toast.modeUnsupported',
-    defaultMessage: 'This phone cannot run those two cameras at once.',
+  'camera/manualIso': {
+    id: 'toast.manualIso',
+    defaultMessage: 'Set ISO to Auto to use EV.',
   },
   'camera/controlUnsupported': messages.unsupported,
   'camera/torchUnavailable': {
@@ -28,6 +28,71 @@ export const toastMessages: MessageMap<ToastCode> = defineMessages({
   'camera/torchBackOnly': {
     id: 'toast.torchBackOnly',
     defaultMessage: 'The torch works with the back camera only.',
+  },
+  'pro/unlocked': {
+    id: 'toast.proUnlocked',
+    defaultMessage: 'Bothways Pro is unlocked. Thank you!',
+  },
+  'pro/restored': {
+    id: 'toast.proRestored',
+    defaultMessage: 'Bothways Pro is restored.',
+  },
+  'pro/nothingToRestore': {
+    id: 'toast.nothingToRestore',
+    defaultMessage: 'This store account has no purchase to restore.',
+  },
+  'pro/restoreFailed': {
+    id: 'toast.restoreFailed',
+    defaultMessage: 'Your purchases were not restored. Try again in Settings.',
+  },
+  'recording/cameraNotReady': {
+    id: 'toast.cameraNotReady',
+    defaultMessage: 'The camera is not ready yet.',
+  },
+  'recording/tooHot': {
+    id: 'toast.tooHot',
+    defaultMessage: 'Your phone is too hot to record. Let it cool down.',
+  },
+  'recording/storageFull': {
+    id: 'toast.storageFull',
+    defaultMessage: 'Not enough space. Recording needs 500 MB free.',
+  },
+  'recording/startFailed': {
+    id: 'toast.startFailed',
+    defaultMessage: 'Recording could not start. Try again.',
+  },
+  'recording/stopFailed': {
+    id: 'toast.stopFailed',
+    defaultMessage: 'Recording did not stop. Try again.',
+  },
+  'recording/noFrames': {
+    id: 'toast.noFrames',
+    defaultMessage: 'That take ended before anything was recorded.',
+  },
+  'takes/openFailed': {
+    id: 'toast.openFailed',
+    defaultMessage: 'That app could not be opened.',
+  },
+  'lut/missing': {
+    id: 'toast.lutMissing',
+    defaultMessage:
+      'That LUT is no longer on this phone. Import it again to use it.',
+  },
+  'lut/loadFailed': {
+    id: 'toast.lutLoadFailed',
+    defaultMessage: 'That LUT could not be loaded, so it is turned off.',
+  },
+  'lut/pickerFailed': {
+    id: 'toast.lutPickerFailed',
+    defaultMessage: 'That file could not be opened. Try again.',
+  },
+  'lut/removeFailed': {
+    id: 'toast.lutRemoveFailed',
+    defaultMessage: 'The LUT could not be removed. Try again.',
+  },
+  'lut/bakeSkipped': {
+    id: 'toast.lutBakeSkipped',
+    defaultMessage: 'The LUT was still loading, so this take is in log.',
   },
   'recording/lockedDuringTake': {
     id: 'toast.lockedDuringTake',

@@ -1,7 +1,12 @@
+import {watchAudio} from './audio';
 import {loadHardware, watchSession} from './camera/session';
+import {watchControls} from './controls/watchControls';
 import {watchEntitlement} from './entitlement/watchEntitlement';
+import {watchLut} from './lut/watchLut';
 import {refreshPermissions, watchPermissions} from './permissions';
+import {watchRecording} from './recording/watchRecording';
 import {appLaunched, watchSystem} from './system';
+import {watchTakes} from './takes/watchTakes';
 import type {AppThunk} from './types';
 
 /** The camera waits for the stored state, the permissions and `HardwareInfo`, and for nothing else. */
@@ -13,9 +18,14 @@ export function launchApp(rehydration: Promise<void>): AppThunk<Promise<void>> {
       dispatch(refreshPermissions()),
       dispatch(loadHardware(rehydration)),
     ]);
+    dispatch(watchEntitlement());
     dispatch(appLaunched());
     dispatch(watchSession());
+    dispatch(watchControls());
+    dispatch(watchLut());
+    dispatch(watchAudio());
     dispatch(watchPermissions());
-    void dispatch(watchEntitlement());
+    dispatch(watchRecording());
+    dispatch(watchTakes());
   };
 }

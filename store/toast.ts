@@ -3,10 +3,26 @@ import type {DowngradeReason, EffectiveFormat} from '../domain/format/types';
 import type {RootState} from './types';
 
 export type ToastCode =
-  | 'camera/modeUnsupported'
+  | 'camera/manualIso'
   | 'camera/controlUnsupported'
   | 'camera/torchUnavailable'
   | 'camera/torchBackOnly'
+  | 'lut/missing'
+  | 'lut/loadFailed'
+  | 'lut/pickerFailed'
+  | 'lut/removeFailed'
+  | 'lut/bakeSkipped'
+  | 'pro/unlocked'
+  | 'pro/restored'
+  | 'pro/nothingToRestore'
+  | 'pro/restoreFailed'
+  | 'recording/cameraNotReady'
+  | 'recording/tooHot'
+  | 'recording/storageFull'
+  | 'recording/startFailed'
+  | 'recording/stopFailed'
+  | 'recording/noFrames'
+  | 'takes/openFailed'
   | 'recording/lockedDuringTake';
 
 export type Toast =

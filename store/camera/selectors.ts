@@ -14,11 +14,13 @@ import {
 } from '../../domain/format/planSessions';
 import type {PlannerInput} from '../../domain/format/restrictRequest';
 import type {
+  CaptureMode,
   FormatRequest,
   RecordingPlan,
   SessionCandidate,
 } from '../../domain/format/types';
 import {selectIsPro} from '../entitlement/slice';
+import {selectShouldBakeLut} from '../lut/selectors';
 import {selectActivePlan, selectIsTakeActive} from '../recording/slice';
 import {selectSettings} from '../settings';
 import type {RootState} from '../types';
@@ -117,7 +119,11 @@ export const selectNextPlans = createSelector(
     (state: RootState) => selectHardware(state)?.encoders,
     selectDeviceOrientation,
     selectCropOffset,
-    (state: RootState) => state.settings.shouldBakeLut,
+    (state: RootState) =>
+      selectShouldBakeLut(
+        state,
+        selectNextCandidate(state)?.config.logProfile ?? null,
+      ),
   ],
   (
     candidate,
@@ -142,4 +148,13 @@ export const selectNextPlans = createSelector(
 /** The plan of the running take, or else of the next one. */
 export function selectCurrentPlan(state: RootState): RecordingPlan | null {
   return selectActivePlan(state) ?? selectNextPlans(state)[0] ?? null;
+}
+
+export function selectCaptureMode(state: RootState): CaptureMode {
+  return selectCurrentPlan(state)?.mode ?? state.settings.lastMode;
+}
+
+/** Null unless the running or the next take is a time-lapse. */
+export function selectTimelapseIntervalSec(state: RootState): number | null {
+  return selectCurrentPlan(state)?.timelapseIntervalSec ?? null;
 }

@@ -1,0 +1,11 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  findFormatSupport,
+  FULL_FORMAT_SUPPORT,
+} from '../../domain/format/formatSupport';
+import {selectHardware} from './selectors';
+
+/** Rules nothing out while the hardware is unknown. */
+export const selectFormatSupport = createSelector([selectHardware], hardware =>
+  hardware ? findFormatSupport(hardware) : FULL_FORMAT_SUPPORT,
+);
