@@ -26,3 +26,25 @@ export function watchSelector<Value>(
     effect(selector(getState()));
   };
 }
+
+/** Resolves as soon as `condition` holds, which can be now. */
+export function waitUntil(
+  condition: (state: RootState) => boolean,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    new Promise(resolve => {
+      if (condition(getState())) {
+        resolve();
+        return;
+      }
+      dispatch(
+        addAppListener({
+          predicate: (_action, state) => condition(state),
+          effect: (_action, {unsubscribe}) => {
+            unsubscribe();
+            resolve();
+          },
+        }),
+      );
+    });
+}

@@ -1,0 +1,51 @@
+import {SHARE_RETENTION_MS} from './retention';
+import {getFileName, getThumbnailName} from './takePaths';
+import {getInterruptionCode, getUnsavedClips} from './takeQueries';
+import {endRecording} from './transitions';
+import type {Clip, ClipFileState, Take} from './types';
+
+function getFileState(clip: Clip, fileNames: readonly string[]): ClipFileState {
+  if (clip.fileState === 'partial' || clip.fileState === 'unreadable') {
+    return clip.fileState;
+  }
+  if (fileNames.includes(getFileName(clip.localUri))) {
+    return 'ready';
+  }
+  // Finalization finds a missing file under another name, or reports it as unreadable.
+  return clip.photoAssetId === null ? 'partial' : 'deleted';
+}
+
+/** Corrects a stored take from the listing of its directory, which a backup does not restore with the index. */
+export function reconcileFiles(take: Take, fileNames: readonly string[]): Take {
+  return {
+    ...take,
+    clips: take.clips.map(clip => ({
+      ...clip,
+      fileState: getFileState(clip, fileNames),
+      hasThumbnail:
+        clip.hasThumbnail &&
+        fileNames.includes(getThumbnailName(clip.orientation)),
+    })),
+  };
+}
+
+/** A time that was stored under a wrong clock must not keep files indefinitely. */
+function limitTime(time: string | null, maxMs: number): string | null {
+  return time && new Date(Math.min(Date.parse(time), maxMs)).toISOString();
+}
+
+/** Corrects a take that an earlier process stored. */
+export function reconcileState(storedTake: Take, nowMs: number): Take {
+  const take = {
+    ...storedTake,
+    retainUntil: limitTime(storedTake.retainUntil, nowMs + SHARE_RETENTION_MS),
+    deleteAfter: limitTime(storedTake.deleteAfter, nowMs),
+  };
+  if (take.state === 'recording' || take.state === 'paused') {
+    return endRecording(take, getInterruptionCode('crash'), null);
+  }
+  // A `saved` take is deleted when it is replaced, so each clip must prove that it is in Photos.
+  return take.state === 'saved' && getUnsavedClips(take).length > 0
+    ? {...take, state: 'savedLocalOnly'}
+    : take;
+}

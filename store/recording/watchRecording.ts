@@ -1,0 +1,28 @@
+import {addAppListener, watchSelector} from '../listeners';
+import {selectHasCaptureAccess} from '../permissions';
+import {appForegrounded} from '../system';
+import type {AppThunk} from '../types';
+import {synchronizeRecording} from './runningTake';
+import {recordingProgressed} from './slice';
+import {stopRecording} from './thunks';
+
+export function watchRecording(): AppThunk {
+  return (dispatch, _getState, {recorder}) => {
+    recorder.onRecordingProgress(progress => {
+      dispatch(recordingProgressed(progress));
+    });
+    recorder.onInterrupted(() => dispatch(synchronizeRecording()));
+    dispatch(
+      addAppListener({
+        actionCreator: appForegrounded,
+        effect: () => dispatch(synchronizeRecording()),
+      }),
+    );
+    dispatch(
+      watchSelector(
+        selectHasCaptureAccess,
+        hasAccess => hasAccess || dispatch(stopRecording()),
+      ),
+    );
+  };
+}

@@ -1,0 +1,144 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  findReplacedTakes,
+  getDeletionTimeMs,
+  getRedundantClips,
+} from '../../domain/take/retention';
+import {getTakeDirectory} from '../../domain/take/takePaths';
+import {markForDeletion, updateClip} from '../../domain/take/transitions';
+import type {Clip, Take} from '../../domain/take/types';
+import {createRetryingTask} from '../../helpers/createRetryingTask';
+import type {Route} from '../../services/Navigator';
+import {watchSelector} from '../listeners';
+import {selectRoutes} from '../navigation';
+import {refreshFreeBytes} from '../storage';
+import type {AppThunk, RootState} from '../types';
+import {waitForIndexWrite} from './indexPersistence';
+import {selectIsSharing, selectTakeEntries, selectTakeJobs} from './selectors';
+import {takeRemoved, updateTake} from './slice';
+
+function isPlaying(route: Route, takeId: string): boolean {
+  return route.name === 'Player' && route.params.takeId === takeId;
+}
+
+/** A sheet that opened without a take can show any take that arrives. */
+function isShowing(route: Route, takeId: string): boolean {
+  return route.name === 'LatestTake'
+    ? (route.params.takeId ?? takeId) === takeId
+    : isPlaying(route, takeId);
+}
+
+/** The entries whose files no screen, share or job uses. */
+const selectUnusedTakes = createSelector(
+  [
+    selectTakeEntries,
+    selectTakeJobs,
+    selectRoutes,
+    (state: RootState) => state.takes.sharingTakeIds,
+  ],
+  (entries, jobs, routes, sharingTakeIds) =>
+    entries.filter(
+      ({id}) =>
+        !jobs[id] &&
+        !sharingTakeIds.includes(id) &&
+        !routes.some(route => isShowing(route, id)),
+    ),
+);
+
+function markReplacedTakes(): AppThunk {
+  return (dispatch, getState) => {
+    const unusedTakes = selectUnusedTakes(getState());
+    findReplacedTakes(selectTakeEntries(getState()))
+      .filter(take => unusedTakes.includes(take))
+      .forEach(({id}) =>
+        dispatch(updateTake(id, take => markForDeletion(take, Date.now()))),
+      );
+  };
+}
+
+/** The entry goes last, so that an interrupted deletion is resumed instead of offered for recovery. */
+function deleteTake({id}: Take): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {fileSystem}) => {
+    await dispatch(waitForIndexWrite());
+    await fileSystem.remove(getTakeDirectory(fileSystem.takesDirectory, id));
+    dispatch(takeRemoved(id));
+  };
+}
+
+/** Deletes replaced and discarded takes as soon as nothing needs their files. */
+export function watchCleanup(onSpaceFreed: () => void): AppThunk {
+  return (dispatch, getState) => {
+    let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+    const requestCleanup = createRetryingTask(async () => {
+      clearTimeout(deletionTimer);
+      dispatch(markReplacedTakes());
+      const nowMs = Date.now();
+      const takes = selectUnusedTakes(getState());
+      const nextTimeMs = Math.min(
+        ...takes.map(getDeletionTimeMs).filter(timeMs => timeMs > nowMs),
+      );
+      if (nextTimeMs !== Infinity) {
+        deletionTimer = setTimeout(requestCleanup, nextTimeMs - nowMs);
+      }
+      const deletions = takes
+        .filter(take => getDeletionTimeMs(take) <= nowMs)
+        .map(take => dispatch(deleteTake(take)));
+      const results = await Promise.allSettled(deletions);
+      if (results.some(({status}) => status === 'fulfilled')) {
+        onSpaceFreed();
+      }
+      // Rejects if a deletion failed, which schedules the retry.
+      await Promise.all(deletions);
+    });
+    dispatch(watchSelector(selectUnusedTakes, requestCleanup));
+  };
+}
+
+function findRedundantClips(state: RootState): Clip[] {
+  return selectTakeEntries(state)
+    .filter(
+      ({id}) =>
+        !selectIsSharing(state, id) &&
+        !selectRoutes(state).some(route => isPlaying(route, id)),
+    )
+    .flatMap(take => getRedundantClips(take, Date.now()));
+}
+
+function deleteLocalClip(clip: Clip): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {fileSystem}) => {
+    const setFileState = (fileState: Clip['fileState']): void =>
+      dispatch(
+        updateTake(clip.takeId, take =>
+          updateClip(take, clip.orientation, {fileState}),
+        ),
+      );
+    // The state changes first, so that no share starts on a file that is being removed.
+    setFileState('deleted');
+    await fileSystem
+      .remove(`${fileSystem.takesDirectory}/${clip.localUri}`)
+      .catch(() => setFileState('ready'));
+  };
+}
+
+/**
+ * Deletes local clips that are in Photos until `requiredBytes` are free, and resolves
+ * with whether they are. Unknown free space counts as enough: the write itself then decides.
+ */
+export function ensureFreeBytes(
+  requiredBytes: number,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const attemptedClipIds = new Set<string>();
+    while (((await dispatch(refreshFreeBytes())) ?? Infinity) < requiredBytes) {
+      const clip = findRedundantClips(getState()).find(
+        ({id}) => !attemptedClipIds.has(id),
+      );
+      if (!clip) {
+        return false;
+      }
+      attemptedClipIds.add(clip.id);
+      await dispatch(deleteLocalClip(clip));
+    }
+    return true;
+  };
+}

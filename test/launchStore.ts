@@ -1,0 +1,52 @@
+import {startRecording, stopRecording} from '../store/recording/thunks';
+import {createAppStore} from '../store/store';
+import {selectTakes} from '../store/takes/selectors';
+import {createFakeDevice, createFakeServices} from './fakes/createFakeDevice';
+
+/** Advances the fake timers and runs the promises that follow. */
+export async function settleStore(durationMs = 0) {
+  await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/**
+ * Starts the store on `device` without rendering, with fake timers. Calling it
+ * again with the same device stands for a killed process and a relaunch.
+ */
+export async function launchStore(
+  device = createFakeDevice(),
+  prepareServices = _services => {},
+) {
+  jest.useFakeTimers({now: Date.now()});
+  const services = createFakeServices(device);
+  prepareServices(services);
+  const store = createAppStore(services);
+  await settleStore();
+  const app = {
+    ...services,
+    device,
+    store,
+    select: (selector, ...args) => selector(store.getState(), ...args),
+    /** Dispatches `action` and lets the store react, without waiting for the result. */
+    async run(action) {
+      store.dispatch(action);
+      await settleStore();
+    },
+    /** Starts a take, captures `durationMs` of it and resolves with its id. */
+    async startTake(durationMs = 10_000) {
+      await app.run(startRecording());
+      services.recorder.captureFor(durationMs);
+      await settleStore(1000);
+      return selectTakes(store.getState())[0]?.id;
+    },
+    async recordTake(durationMs = 10_000) {
+      const takeId = await app.startTake(durationMs);
+      await app.run(stopRecording());
+      return takeId;
+    },
+    async setForeground(isForeground) {
+      services.appLifecycle.emitForeground(isForeground);
+      await settleStore();
+    },
+  };
+  return app;
+}
