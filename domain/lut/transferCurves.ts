@@ -48,7 +48,7 @@ function createHlgCurve(): TransferCurve {
 
 export const LOG_CURVES: Record<LogProfile, TransferCurve> = {
   appleLog: createAppleLogCurve(),
-  hlg10: createHlgCurve(),
+  hlg: createHlgCurve(),
 };
 
 /** The linear value above which highlights are compressed. */
