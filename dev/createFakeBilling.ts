@@ -1,5 +1,5 @@
 import {
-  PRO_PRODUCT_ID,
+  createEntitlement,
   type Entitlement,
 } from '../domain/entitlement/entitlement';
 import {CodedError} from '../domain/errors';
@@ -31,13 +31,8 @@ export function createFakeBilling({
 }: Partial<Pick<FakeBilling, 'outcome' | 'isOwned'>> = {}): FakeBilling {
   const updates = createEmitter<Entitlement>();
 
-  function createEntitlement(): Entitlement {
-    return {
-      isPro: billing.isOwned,
-      productId: PRO_PRODUCT_ID,
-      expiresAt: null,
-      lastVerifiedAt: new Date().toISOString(),
-    };
+  function readEntitlement(): Entitlement {
+    return createEntitlement(billing.isOwned, Date.now());
   }
 
   async function waitForStore(): Promise<void> {
@@ -51,7 +46,7 @@ export function createFakeBilling({
 
   async function getEntitlement(): Promise<Entitlement> {
     await waitForStore();
-    return createEntitlement();
+    return readEntitlement();
   }
 
   const billing: FakeBilling = {
@@ -73,11 +68,11 @@ export function createFakeBilling({
         return {status: 'pending'};
       }
       billing.isOwned = true;
-      return {status: 'purchased', entitlement: createEntitlement()};
+      return {status: 'purchased', entitlement: readEntitlement()};
     },
     emitOwnership(nextIsOwned) {
       billing.isOwned = nextIsOwned;
-      updates.emit(createEntitlement());
+      updates.emit(readEntitlement());
     },
   };
   return billing;

@@ -11,10 +11,10 @@ export type PurchaseOutcome =
 export interface Billing {
   getProduct(productId: string): Promise<Product>;
   purchase(productId: string): Promise<PurchaseOutcome>;
-  /** Can prompt for sign-in. */
+  /** Can prompt for sign-in, and rejects with `billing/cancelled` if the user declines. */
   restore(): Promise<Entitlement>;
-  /** Never prompts. */
+  /** Never prompts. Offline, a result can come from the store's own cache. */
   getEntitlement(): Promise<Entitlement>;
-  /** Reports changes outside a call, such as an approved pending purchase or a refund. */
+  /** Reports each transaction, including those outside a call, such as an approved pending purchase or a refund. */
   addEntitlementListener(listener: (entitlement: Entitlement) => void): void;
 }

@@ -81,12 +81,17 @@ export const selectHasCaptureAccess = (state: RootState): boolean =>
   hasCaptureAccess(state.permissions.statuses);
 
 export function refreshPermissions(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {permissions}) => {
+  return async (dispatch, getState, {permissions}) => {
+    const previousStatuses = selectPermissionStatuses(getState());
     const [camera, microphone, photos] = await Promise.all([
       permissions.getStatus('camera'),
       permissions.getStatus('microphone'),
       permissions.getStatus('photos'),
     ]);
+    // Closing a system prompt starts a refresh, whose result can predate the answer.
+    if (selectPermissionStatuses(getState()) !== previousStatuses) {
+      return dispatch(refreshPermissions());
+    }
     dispatch(statusesChanged({camera, microphone, photos}));
   };
 }
@@ -99,6 +104,10 @@ export function requestPermission(
     dispatch(statusesChanged({[name]: status}));
     return status;
   };
+}
+
+export function openSystemSettings(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {permissions}) => permissions.openSettings();
 }
 
 export function watchPermissions(): AppThunk {

@@ -6,3 +6,17 @@ export type Entitlement = {
   expiresAt: string | null;
   lastVerifiedAt: string;
 };
+
+export function createEntitlement(
+  isPro: boolean,
+  verifiedAtMs: number,
+  expiresAtMs: number | null = null,
+): Entitlement {
+  return {
+    isPro,
+    productId: PRO_PRODUCT_ID,
+    expiresAt:
+      expiresAtMs === null ? null : new Date(expiresAtMs).toISOString(),
+    lastVerifiedAt: new Date(verifiedAtMs).toISOString(),
+  };
+}

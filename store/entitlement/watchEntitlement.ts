@@ -1,8 +1,41 @@
-import type {AppThunk} from '../types';
-import {entitlementVerified} from './slice';
+import {addAppListener, watchSelector} from '../listeners';
+import {selectIsTakeActive} from '../recording/slice';
+import {appForegrounded, selectIsForeground, selectIsOnline} from '../system';
+import type {AppThunk, RootState} from '../types';
+import {runQueuedRestore} from './billingRequests';
+import {selectIsRequestQueued} from './billingSlice';
+import {applyTransaction, verifyEntitlement} from './verification';
 
-export function watchEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {billing}) => {
-    dispatch(entitlementVerified(await billing.getEntitlement()));
+/** A restore can prompt for sign-in, which would interrupt a take. */
+function selectCanRestore(state: RootState): boolean {
+  return (
+    selectIsOnline(state) &&
+    selectIsForeground(state) &&
+    !selectIsTakeActive(state)
+  );
+}
+
+/** Dispatch it before `watchSession`, so that an offline launch plans its first session with the aged cache. */
+export function watchEntitlement(): AppThunk {
+  return (dispatch, getState, {billing}) => {
+    const startVerification = (): Promise<void> =>
+      dispatch(verifyEntitlement());
+    billing.addEntitlementListener(entitlement =>
+      dispatch(applyTransaction(entitlement)),
+    );
+    dispatch(watchSelector(selectIsOnline, startVerification));
+    dispatch(
+      addAppListener({
+        actionCreator: appForegrounded,
+        effect: startVerification,
+      }),
+    );
+    dispatch(
+      watchSelector(selectCanRestore, async canRestore => {
+        if (canRestore && selectIsRequestQueued(getState(), 'restore')) {
+          await dispatch(runQueuedRestore());
+        }
+      }),
+    );
   };
 }
