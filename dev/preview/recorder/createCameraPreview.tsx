@@ -42,7 +42,7 @@ function drawPreview(
     streamIndex,
     crop: WHOLE_FRAME,
     deviceOrientation,
-    shouldApplyLut: true,
+    lut: cameras.lut,
   });
   const context = canvas.getContext('2d')!;
   context.translate(width / 2, height / 2);

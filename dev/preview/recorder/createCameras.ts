@@ -9,6 +9,7 @@ import type {
 import sceneUrl from '../../../assets/scene.svg?url';
 import {hardwareFixtures} from '../../hardwareFixtures';
 import type {PreviewOptions} from '../options';
+import {createLogPass, type LogPass, type Lut} from './createLogPass';
 import {loadImage} from './loadImage';
 
 export type Stream = {
@@ -23,14 +24,15 @@ export type FrameRequest = {
   streamIndex: number;
   crop: Rect;
   deviceOrientation: DeviceOrientation;
-  shouldApplyLut: boolean;
+  /** Applies in a log session only. */
+  lut: Lut | null;
 };
 
 export type Cameras = {
   config: SessionConfig | null;
   streams: Stream[];
   deviceOrientation: DeviceOrientation;
-  lut: {table: number[] | null; intensity: number};
+  lut: Lut;
   openSession(config: SessionConfig): Promise<void>;
   closeSession(): void;
   /** Differs whenever `drawFrame` would draw another picture. */
@@ -67,6 +69,7 @@ export async function createCameras(options: PreviewOptions): Promise<Cameras> {
   const scene = await loadImage(sceneUrl, 2);
   const isClockReal = options.clock === 'real';
   let webcam: HTMLVideoElement | null = null;
+  let applyLogPass: LogPass | null = null;
   const getTimeSec = (): number => (isClockReal ? performance.now() / 1000 : 0);
 
   const cameras: Cameras = {
@@ -99,7 +102,7 @@ export async function createCameras(options: PreviewOptions): Promise<Cameras> {
       cameras.lut,
       getTimeSec(),
     ],
-    drawFrame(canvas, {streamIndex, crop, deviceOrientation}) {
+    drawFrame(canvas, {streamIndex, crop, deviceOrientation, lut}) {
       const stream = cameras.streams[streamIndex]!;
       const {width, height} = deviceOrientation.startsWith('landscape')
         ? {width: stream.size.height, height: stream.size.width}
@@ -127,6 +130,12 @@ export async function createCameras(options: PreviewOptions): Promise<Cameras> {
       context.filter = getExposureFilter(stream);
       context.drawImage(webcam ?? scene, -sourceWidth / 2, -sourceHeight / 2);
       context.restore();
+
+      const {logProfile} = cameras.config!;
+      if (logProfile) {
+        applyLogPass ??= createLogPass();
+        applyLogPass(canvas, logProfile, lut);
+      }
     },
   };
   return cameras;

@@ -43,6 +43,7 @@ export async function createClipWriter({
 }: ClipWriterParams): Promise<ClipWriter> {
   const {width, height} = clip.outputSize;
   const canvas = new OffscreenCanvas(width, height);
+  const lut = config.shouldBakeLut ? cameras.lut : null;
   const watermarkImage = await loadImage(watermarkUrl);
   const video = new CanvasSource(canvas, {
     codec: 'avc',
@@ -70,7 +71,7 @@ export async function createClipWriter({
       cameras.drawFrame(canvas, {
         ...clip,
         deviceOrientation: config.deviceOrientation,
-        shouldApplyLut: config.shouldBakeLut,
+        lut,
       });
       if (clip.watermark) {
         canvas

@@ -31,7 +31,9 @@ export function createToneMicrophone(): Microphone {
 }
 
 export async function openMicrophone(): Promise<Microphone> {
-  const stream = await navigator.mediaDevices.getUserMedia({audio: true});
+  const stream = await navigator.mediaDevices.getUserMedia({
+    audio: {echoCancellation: false, noiseSuppression: false},
+  });
   const track = stream.getAudioTracks()[0]!;
   let buffer: number[] | null = null;
   let peak = 0;
