@@ -94,6 +94,11 @@ export const toastMessages: MessageMap<ToastCode> = defineMessages({
     id: 'toast.lutBakeSkipped',
     defaultMessage: 'The LUT was still loading, so this take is in log.',
   },
+  'takes/saved': {id: 'toast.saved', defaultMessage: 'Saved to Photos.'},
+  'takes/shareFailed': {
+    id: 'toast.shareFailed',
+    defaultMessage: 'Sharing did not work. Your take is safe; try again.',
+  },
   'recording/lockedDuringTake': {
     id: 'toast.lockedDuringTake',
     defaultMessage: 'Stop recording first.',

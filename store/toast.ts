@@ -7,6 +7,8 @@ export type ToastCode =
   | 'camera/controlUnsupported'
   | 'camera/torchUnavailable'
   | 'camera/torchBackOnly'
+  | 'takes/saved'
+  | 'takes/shareFailed'
   | 'lut/missing'
   | 'lut/loadFailed'
   | 'lut/pickerFailed'

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {useWindowDimensions} from 'react-native';
+import {Notice} from '../../components/take/Notice';
+import {getUsableClips} from '../../domain/take/takeQueries';
+import type {Take} from '../../domain/take/types';
+import {spacing} from '../../helpers/theme';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsTakeActive} from '../../store/recording/slice';
+import {selectBytesToFree, type SaveStatus} from '../../store/takes/selectors';
+import {ClipPair} from './ClipPair';
+import {ClipStage} from './ClipStage';
+import {getNoticeTexts} from './getNoticeTexts';
+import {TakeFacts} from './TakeFacts';
+
+type Props = {take: Take; status: SaveStatus};
+
+/** The height of everything in the sheet except the pictures, at the default text size. */
+const CHROME_HEIGHT = 420;
+const MIN_PICTURE_HEIGHT = 144;
+
+export function TakeDetails({take, status}: Props): ReactElement {
+  const intl = useIntl();
+  const window = useWindowDimensions();
+  const isTakeActive = useAppSelector(selectIsTakeActive);
+  const bytesToFree = useAppSelector(state =>
+    selectBytesToFree(state, take.id),
+  );
+  const bounds = {
+    width: window.width - 2 * spacing.lg,
+    height: Math.max(window.height - CHROME_HEIGHT, MIN_PICTURE_HEIGHT),
+  };
+  const hasTwoViews =
+    take.mode !== 'single' && getUsableClips(take).length === 2;
+  const Clips = hasTwoViews ? ClipPair : ClipStage;
+  return (
+    <>
+      <Notice
+        texts={getNoticeTexts(intl, {take, status, bytesToFree, isTakeActive})}
+      />
+      <Clips take={take} bounds={bounds} />
+      {status !== 'unreadable' && <TakeFacts take={take} />}
+    </>
+  );
+}

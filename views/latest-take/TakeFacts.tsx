@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useIntl, type MessageDescriptor} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {getMeasuredFps} from '../../domain/take/takeQueries';
+import type {Take} from '../../domain/take/types';
+import {
+  CODEC_LABELS,
+  formatDuration,
+  joinDetails,
+} from '../../helpers/formatters';
+import {spacing, type ColorName} from '../../helpers/theme';
+import {messages} from './messages';
+
+type FactProps = {label: MessageDescriptor; value: string; color?: ColorName};
+
+function Fact({label, value, color}: FactProps): ReactElement {
+  const intl = useIntl();
+  return (
+    <View accessible style={styles.fact}>
+      <AppText variant="overline" color="textSecondary">
+        {intl.formatMessage(label)}
+      </AppText>
+      <AppText variant="bodyStrong" color={color}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+export function TakeFacts({take}: {take: Take}): ReactElement {
+  const intl = useIntl();
+  const {fps, codec, container} = take.effectiveFormat;
+  const measuredFps = take.droppedFrameCount > 0 ? getMeasuredFps(take) : null;
+  return (
+    <View style={styles.facts}>
+      <Fact label={messages.duration} value={formatDuration(take.durationMs)} />
+      <Fact
+        label={messages.frameRate}
+        value={intl.formatMessage(messages.fps, {
+          // Rounded down, so that a take with dropped frames never reads as the full rate.
+          fps: measuredFps === null ? fps : Math.floor(measuredFps * 10) / 10,
+        })}
+        color={measuredFps === null ? 'text' : 'accent'}
+      />
+      <Fact
+        label={messages.format}
+        value={joinDetails(CODEC_LABELS[codec], container.toUpperCase())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  fact: {flexGrow: 1, gap: 2},
+});

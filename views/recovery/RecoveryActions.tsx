@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {useIntl} from 'react-intl';
+import {Button} from '../../components/Button';
+import {useCloseScreen} from '../../components/screenContext';
+import {takeMessages} from '../../components/take/messages';
+import {useDiscardPrompt} from '../../components/take/useDiscardPrompt';
+import type {Take} from '../../domain/take/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {saveTake} from '../../store/takes/screenThunks';
+import {selectSaveStatus} from '../../store/takes/selectors';
+import {messages} from './messages';
+
+export function RecoveryActions({take}: {take: Take}): ReactElement {
+  const intl = useIntl();
+  const dispatch = useAppDispatch();
+  const closeScreen = useCloseScreen();
+  const {requestDiscard, prompt} = useDiscardPrompt(take.id);
+  const isSaving = useAppSelector(
+    state => selectSaveStatus(state, take.id) === 'saving',
+  );
+  if (prompt) {
+    return prompt;
+  }
+  return (
+    <>
+      {take.state === 'failed' ? (
+        <Button
+          variant="secondary"
+          label={intl.formatMessage(messages.later)}
+          onPress={closeScreen}
+        />
+      ) : (
+        <Button
+          label={intl.formatMessage(
+            isSaving ? takeMessages.saving : messages.save,
+          )}
+          isBusy={isSaving}
+          onPress={() => dispatch(saveTake(take.id))}
+        />
+      )}
+      <Button
+        variant="destructiveLink"
+        label={intl.formatMessage(takeMessages.discard)}
+        isDisabled={isSaving}
+        onPress={requestDiscard}
+      />
+    </>
+  );
+}
