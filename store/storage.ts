@@ -41,9 +41,9 @@ export function selectStorageLevel(state: RootState): StorageLevel {
 
 /** Resolves with null, and keeps the previous figure, if the query fails. */
 export function refreshFreeBytes(): AppThunk<Promise<number | null>> {
-  return async (dispatch, _getState, {fileSystem}) => {
+  return async (dispatch, getState, {fileSystem}) => {
     const freeBytes = await fileSystem.getFreeBytes().catch(() => null);
-    if (freeBytes !== null) {
+    if (freeBytes !== null && freeBytes !== selectFreeBytes(getState())) {
       dispatch(freeBytesMeasured(freeBytes));
     }
     return freeBytes;

@@ -1,7 +1,11 @@
 import {SHARE_RETENTION_MS} from './retention';
 import {getFileName, getThumbnailName} from './takePaths';
-import {getInterruptionCode, getUnsavedClips} from './takeQueries';
-import {endRecording} from './transitions';
+import {
+  getInterruptionCode,
+  getPhotoAssetId,
+  getUnsavedClips,
+} from './takeQueries';
+import {endRecording, endSave} from './transitions';
 import type {Clip, ClipFileState, Take} from './types';
 
 function getFileState(clip: Clip, fileNames: readonly string[]): ClipFileState {
@@ -44,8 +48,8 @@ export function reconcileState(storedTake: Take, nowMs: number): Take {
   if (take.state === 'recording' || take.state === 'paused') {
     return endRecording(take, getInterruptionCode('crash'), null);
   }
-  // A `saved` take is deleted when it is replaced, so each clip must prove that it is in Photos.
-  return take.state === 'saved' && getUnsavedClips(take).length > 0
-    ? {...take, state: 'savedLocalOnly'}
-    : take;
+  // The asset ids decide whether a take is `saved`, since that state leads to its deletion.
+  const isInPhotos =
+    getPhotoAssetId(take) !== null && getUnsavedClips(take).length === 0;
+  return isInPhotos || take.state === 'saved' ? endSave(take, null) : take;
 }

@@ -30,7 +30,8 @@ export function endFinalization(take: Take): Take {
   if (getUsableClips(take).length === 0) {
     return {...take, state: 'failed'};
   }
-  return take.state === 'finalizing' && take.errorCode !== null
+  const wasInterrupted = take.state === 'finalizing' && take.errorCode !== null;
+  return wasInterrupted || take.state === 'failed'
     ? {...take, state: 'recoverable'}
     : take;
 }

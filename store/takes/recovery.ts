@@ -16,9 +16,11 @@ const selectUnansweredTakes = createSelector(
   (takes, jobs) => takes.filter(({id}) => !jobs[id]),
 );
 
+/** Waits for all finalizations, so that several takes bring up the screen once. */
 function selectCanOpenRecovery(state: RootState): boolean {
   return (
     state.takes.isRecoveryDue &&
+    !Object.values(selectTakeJobs(state)).includes('finalize') &&
     selectIsForeground(state) &&
     !selectIsTakeActive(state)
   );

@@ -44,8 +44,12 @@ export function createScriptedRecorder(hardware, fileSystem) {
   }
 
   function finalizeClip({inputPath, outputPath}) {
+    const moviePath =
+      ['mov', 'mp4']
+        .map(container => outputPath.replace(/\w+$/, container))
+        .find(path => fileSystem.files.has(path)) ?? outputPath;
     const file =
-      fileSystem.files.get(inputPath) ?? fileSystem.files.get(outputPath);
+      fileSystem.files.get(inputPath) ?? fileSystem.files.get(moviePath);
     const clip = file?.text.startsWith('{') ? JSON.parse(file.text) : null;
     if (!clip?.frameCount) {
       return {
@@ -57,11 +61,11 @@ export function createScriptedRecorder(hardware, fileSystem) {
       };
     }
     fileSystem.files.delete(inputPath);
-    fileSystem.files.set(outputPath, file);
+    fileSystem.files.set(moviePath, file);
     const {outputSize, durationMs, frameCount, codec} = clip;
     return {
       movie: {
-        path: outputPath,
+        path: moviePath,
         ...outputSize,
         sizeBytes: file.sizeBytes,
         durationMs,

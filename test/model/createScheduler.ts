@@ -1,0 +1,55 @@
+import {setImmediate} from 'node:timers';
+
+const MAX_STEP_COUNT = 5000;
+
+export const flushPromises = () =>
+  new Promise(resolve => setImmediate(resolve));
+
+/**
+ * Holds the service calls of one process. The effect of a call and the delivery of its
+ * result are separate steps, so a kill or another call can come before or after either.
+ */
+export function createScheduler(afterStep) {
+  const steps = [];
+
+  /** Steps of the same `lane` run in order. */
+  function addStep(run, lane = null) {
+    steps.push({run, lane});
+  }
+
+  function runStep(choice) {
+    const {lane} = steps[choice % steps.length];
+    const index =
+      lane === null
+        ? choice % steps.length
+        : steps.findIndex(step => step.lane === lane);
+    steps.splice(index, 1)[0].run();
+  }
+
+  return {
+    addStep,
+    hasSteps: lane => steps.some(step => step.lane === lane),
+    scheduleCall: (effect, lane = null) =>
+      new Promise(resolve => {
+        addStep(() => {
+          const result = (async () => effect())();
+          result.catch(() => {});
+          addStep(() => resolve(result), lane && `${lane}Results`);
+        }, lane);
+      }),
+    /** Runs up to `stepCount` steps, in an order that `orderSeed` determines. */
+    async runSteps(stepCount = Infinity, orderSeed = 0) {
+      let choice = orderSeed;
+      await flushPromises();
+      for (let index = 0; index < stepCount && steps.length > 0; index++) {
+        if (index === MAX_STEP_COUNT) {
+          throw new Error(`the store is still busy after ${index} steps`);
+        }
+        choice = (choice * 48271) % 2147483647;
+        runStep(choice);
+        await flushPromises();
+        afterStep();
+      }
+    },
+  };
+}
