@@ -97,7 +97,7 @@ export const toastMessages: MessageMap<ToastCode> = defineMessages({
   'takes/saved': {id: 'toast.saved', defaultMessage: 'Saved to Photos.'},
   'takes/shareFailed': {
     id: 'toast.shareFailed',
-    defaultMessage: 'Sharing did not work. Your take is safe; try again.',
+    defaultMessage: 'Sharing did not work. Try again.',
   },
   'recording/lockedDuringTake': {
     id: 'toast.lockedDuringTake',

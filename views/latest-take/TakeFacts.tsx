@@ -9,7 +9,7 @@ import {
   formatDuration,
   joinDetails,
 } from '../../helpers/formatters';
-import {spacing, type ColorName} from '../../helpers/theme';
+import {colors, spacing, type ColorName} from '../../helpers/theme';
 import {messages} from './messages';
 
 type FactProps = {label: MessageDescriptor; value: string; color?: ColorName};
@@ -52,6 +52,13 @@ export function TakeFacts({take}: {take: Take}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
   fact: {flexGrow: 1, gap: 2},
 });

@@ -27,7 +27,7 @@ export const messages = {
     },
     savingDetail: {
       id: 'latestTake.saving.detail',
-      defaultMessage: 'There is no need to wait. You can record the next one.',
+      defaultMessage: 'You can already record the next one.',
     },
     duration: {id: 'latestTake.duration', defaultMessage: 'Duration'},
     frameRate: {id: 'latestTake.frameRate', defaultMessage: 'Frame rate'},
