@@ -1,6 +1,10 @@
+import {parseTakeIndex, TAKE_INDEX_KEY} from '../domain/take/takeIndex';
+import {getFileName} from '../domain/take/takePaths';
+import {selectRoutes} from '../store/navigation';
 import {startRecording, stopRecording} from '../store/recording/thunks';
 import {createAppStore} from '../store/store';
-import {selectTakes} from '../store/takes/selectors';
+import {selectTakeById, selectTakes} from '../store/takes/selectors';
+import {selectToast} from '../store/toast';
 import {createFakeDevice, createFakeServices} from './fakes/createFakeDevice';
 
 /** Advances the fake timers and runs the promises that follow. */
@@ -43,6 +47,15 @@ export async function launchStore(
       await app.run(stopRecording());
       return takeId;
     },
+    getTake: takeId => selectTakeById(store.getState(), takeId),
+    getToastCode: () => selectToast(store.getState())?.code,
+    getScreenNames: () => selectRoutes(store.getState()).map(({name}) => name),
+    getStoredTakes: () =>
+      parseTakeIndex(device.keyValueStorage.items.get(TAKE_INDEX_KEY) ?? null),
+    getFileNames: takeId =>
+      [...device.fileSystem.files.keys()]
+        .filter(path => path.includes(`/${takeId}/`))
+        .map(getFileName),
     async setForeground(isForeground) {
       services.appLifecycle.emitForeground(isForeground);
       await settleStore();

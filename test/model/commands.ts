@@ -21,6 +21,7 @@ import {
   saveRecoveredTake,
   shareTake,
 } from '../../store/takes/thunks';
+import {setFreeBytes} from '../fakes/serviceFaults';
 import {HOUR_MS} from './createOracle';
 
 const FAULTS = [
@@ -152,10 +153,8 @@ const commands = {
   ],
   setFreeBytes: [
     3,
-    ({device: {fileSystem}}, choice) => {
-      fileSystem.capacityBytes +=
-        pick(FREE_BYTES, choice) - fileSystem.countFreeBytes();
-    },
+    ({device}, choice) =>
+      setFreeBytes(device.fileSystem, pick(FREE_BYTES, choice)),
   ],
   setPermissions: [
     2,

@@ -1,0 +1,37 @@
+import {CodedError} from '../../domain/errors';
+import {TAKE_INDEX_KEY} from '../../domain/take/takeIndex';
+
+export const isIndexKey = key => key === TAKE_INDEX_KEY;
+
+/** Makes the calls of `service[name]` that `isAffected` accepts reject with `code`. Returns the function that ends this. */
+export function rejectCalls(
+  service,
+  name,
+  code = 'test/fault',
+  isAffected = (..._args) => true,
+) {
+  const method = service[name];
+  service[name] = (...args) =>
+    isAffected(...args)
+      ? Promise.reject(new CodedError(code, `${name} failed`))
+      : method(...args);
+  return () => {
+    service[name] = method;
+  };
+}
+
+/** Delays the calls of `service[name]` that `isAffected` accepts until the returned function is called. */
+export function suspendCalls(service, name, isAffected = (..._args) => true) {
+  const method = service[name];
+  let resumeCalls;
+  const resumption = new Promise(resolve => (resumeCalls = resolve));
+  service[name] = (...args) =>
+    isAffected(...args)
+      ? resumption.then(() => method(...args))
+      : method(...args);
+  return resumeCalls;
+}
+
+export function setFreeBytes(fileSystem, freeBytes) {
+  fileSystem.capacityBytes += freeBytes - fileSystem.countFreeBytes();
+}
