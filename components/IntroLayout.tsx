@@ -17,7 +17,8 @@ type Props = {
 };
 
 const MIN_ARTWORK_HEIGHT = 64;
-const MAX_ARTWORK_HEIGHT = 210;
+const MAX_ARTWORK_HEIGHT = 220;
+const MIN_SPACIOUS_HEIGHT = 280;
 
 /** A full screen that opens with the artwork and a title, and ends with its main action. */
 export function IntroLayout({
@@ -36,7 +37,10 @@ export function IntroLayout({
     <View style={[styles.screen, {paddingTop: insets.top, paddingBottom}]}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[
+          styles.content,
+          freeHeight > MIN_SPACIOUS_HEIGHT && styles.spacious,
+        ]}>
         <SceneArtwork
           height={clamp(freeHeight, MIN_ARTWORK_HEIGHT, MAX_ARTWORK_HEIGHT)}
         />
@@ -58,6 +62,7 @@ export function IntroLayout({
 const styles = StyleSheet.create({
   screen: {flex: 1},
   content: {gap: spacing.lg, padding: spacing.lg, paddingBottom: 0},
+  spacious: {gap: spacing.xl, paddingTop: spacing.xxl},
   titles: {gap: spacing.sm},
   footer: {
     gap: spacing.sm,

@@ -26,7 +26,13 @@ export function Row({
 }: RowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} color="accent" size={24} />}
+      {icon && (
+        <Icon
+          name={icon}
+          color={isDimmed ? 'textSecondary' : 'accent'}
+          size={24}
+        />
+      )}
       <View style={styles.content}>
         <View style={styles.texts}>
           <View style={styles.titleLine}>

@@ -9,7 +9,7 @@ import {
 
 type Props = Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>};
 
-/** A button that dims while it is pressed or disabled. */
+/** A button that dims while it is pressed or disabled. A busy one stays readable, because its label is the status. */
 export function Touchable({style, ...pressableProps}: Props): ReactElement {
   return (
     <Pressable
@@ -18,7 +18,9 @@ export function Touchable({style, ...pressableProps}: Props): ReactElement {
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
     />
   );

@@ -7,6 +7,7 @@ import {refreshPermissions, watchPermissions} from './permissions';
 import {watchRecording} from './recording/watchRecording';
 import {appLaunched, watchSystem} from './system';
 import {watchTakes} from './takes/watchTakes';
+import {watchTelemetry} from './telemetry/watchTelemetry';
 import type {AppThunk} from './types';
 
 /** The camera waits for the stored state, the permissions and `HardwareInfo`, and for nothing else. */
@@ -19,6 +20,7 @@ export function launchApp(rehydration: Promise<void>): AppThunk<Promise<void>> {
       dispatch(loadHardware(rehydration)),
     ]);
     dispatch(watchEntitlement());
+    dispatch(watchTelemetry());
     dispatch(appLaunched());
     dispatch(watchSession());
     dispatch(watchControls());

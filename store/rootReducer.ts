@@ -13,6 +13,7 @@ import {createSettingsReducer} from './settings';
 import {storageSlice} from './storage';
 import {systemSlice} from './system';
 import {takesSlice} from './takes/slice';
+import {createTelemetryReducer} from './telemetry/slice';
 import {toastSlice} from './toast';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from this function.
@@ -31,6 +32,7 @@ export function createRootReducer(services: Services) {
     storage: storageSlice.reducer,
     system: systemSlice.reducer,
     takes: takesSlice.reducer,
+    telemetry: createTelemetryReducer(services),
     toast: toastSlice.reducer,
   });
 }

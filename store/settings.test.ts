@@ -1,0 +1,57 @@
+import {createDefaultSettings} from '../domain/settings';
+import {createFakeDevice} from '../test/fakes/createFakeDevice';
+import {launchStore, settleStore} from '../test/launchStore';
+import {selectSettings, settingsChanged} from './settings';
+
+const defaults = createDefaultSettings('mov');
+
+/** redux-persist stores an object whose values are JSON texts. */
+async function loadSettings(storedText) {
+  const device = createFakeDevice();
+  device.keyValueStorage.items.set('persist:settings', storedText);
+  const app = await launchStore(device);
+  return app.select(selectSettings);
+}
+
+test('a change survives a relaunch', async () => {
+  const firstApp = await launchStore();
+  await firstApp.run(settingsChanged({fps: 60}));
+  await settleStore(50);
+  const app = await launchStore(firstApp.device);
+  expect(app.select(selectSettings).fps).toBe(60);
+});
+
+test('missing fields get their defaults', async () => {
+  expect(await loadSettings(JSON.stringify({fps: '24'}))).toMatchObject({
+    ...defaults,
+    fps: 24,
+  });
+});
+
+test.each([
+  ['resolution', '"8k"'],
+  ['fps', '"60"'],
+  ['stabilization', 'null'],
+  ['timelapseIntervalSec', '0.1'],
+  ['lutIntensity', '{"value":1}'],
+  ['bitratePreset', '"ma'],
+])('an invalid %s of %s falls back alone', async (field, text) => {
+  const storedText = JSON.stringify({[field]: text, container: '"mp4"'});
+  expect(await loadSettings(storedText)).toMatchObject({
+    ...defaults,
+    container: 'mp4',
+  });
+});
+
+test('an unknown field is dropped', async () => {
+  expect(
+    await loadSettings(JSON.stringify({theme: '"light"'})),
+  ).not.toHaveProperty('theme');
+});
+
+test.each(['{"fps":"6', 'null', '[]', '42', ''])(
+  'the unreadable record %j loads the defaults',
+  async storedText => {
+    expect(await loadSettings(storedText)).toMatchObject(defaults);
+  },
+);
