@@ -44,11 +44,13 @@ export function Slider({
 }: Props): ReactElement {
   const [trackWidth, setTrackWidth] = useState(0);
   const viewRef = useRef<View>(null);
-  const windowTop = useRef(0);
   const roundValue = (rawValue: number): number =>
     clamp(Number((Math.round(rawValue / step) * step).toFixed(6)), min, max);
   const getValueAt = (touch: {x: number; absoluteY: number}): number => {
-    const x = isRotated ? touch.absoluteY - windowTop.current : touch.x;
+    const x =
+      isRotated && viewRef.current
+        ? touch.absoluteY - viewRef.current.getBoundingClientRect().top
+        : touch.x;
     return roundValue(
       min + ((x - THUMB_SIZE / 2) / Math.max(trackWidth, 1)) * (max - min),
     );
@@ -66,11 +68,7 @@ export function Slider({
     .onUpdate(touch => onChange(getValueAt(touch)))
     .onEnd(touch => commitValue(getValueAt(touch)));
   if (isRotated) {
-    drag
-      .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onBegin(() =>
-        viewRef.current?.measureInWindow((_x, y) => (windowTop.current = y)),
-      );
+    drag.activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
   } else {
     // The horizontal threshold leaves vertical drags to a surrounding scroll view.
     drag.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
