@@ -24,8 +24,11 @@ export function LutPanel(): ReactElement {
     state => selectLutId(state) !== null && !selectIsLutLocked(state),
   );
   const closeGrading = (): void => setIsGradingOpen(false);
-  useBackHandler(isGradingOpen && canGrade, closeGrading);
-  if (isGradingOpen && canGrade) {
+  useBackHandler(isGradingOpen, closeGrading);
+  if (isGradingOpen && !canGrade) {
+    closeGrading();
+  }
+  if (isGradingOpen) {
     return <GradingControls onBack={closeGrading} />;
   }
   return (

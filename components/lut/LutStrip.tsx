@@ -31,7 +31,7 @@ type Look = {
 const MAX_PICTURE_SIZE = 58;
 const INITIAL_WIDTH = 340;
 /** None, the presets and Import fill the width. With more, a tile is cut off to show that the strip scrolls. */
-const VISIBLE_TILE_COUNT = {fixed: 5, scrolling: 5.5};
+const VISIBLE_TILE_COUNT = {fixed: 5, scrolling: 4.5};
 
 function useLooks(): Look[] {
   const intl = useIntl();
@@ -72,7 +72,7 @@ export function LutStrip(): ReactElement {
   const {fixed, scrolling} = VISIBLE_TILE_COUNT;
   const tileWidth = width / (looks.length < fixed ? fixed : scrolling);
   const size = Math.min(
-    Math.floor(tileWidth) - 2 * TILE_INSET,
+    Math.floor(width / fixed) - 2 * TILE_INSET,
     MAX_PICTURE_SIZE,
   );
   const selectedIndex = looks.findIndex(({id}) => id === lutId);

@@ -53,9 +53,9 @@ export const gradingMessages: MessageMap<GradingControl> = defineMessages({
 });
 
 export const importedInputMessages: MessageMap<LutInput> = defineMessages({
-  log: {id: 'lut.importedInput.log', defaultMessage: 'Imported, for log'},
+  log: {id: 'lut.importedInput.log', defaultMessage: 'Made for log'},
   video: {
     id: 'lut.importedInput.video',
-    defaultMessage: 'Imported, for normal video',
+    defaultMessage: 'Made for normal video',
   },
 });

@@ -8,6 +8,10 @@ const MINUS = 0x2d;
 const FULL_STOP = 0x2e;
 const DIGIT_0 = 0x30;
 const DIGIT_9 = 0x39;
+const UPPER_A = 0x41;
+const UPPER_Z = 0x5a;
+const LOWER_A = 0x61;
+const LOWER_Z = 0x7a;
 const NO_BREAK_SPACE = 0xa0;
 const BYTE_ORDER_MARK = 0xfeff;
 
@@ -69,10 +73,10 @@ export class CubeScanner {
   }
 
   isAtLetter(): boolean {
-    const character = this.text[this.offset]!;
+    const code = this.text.charCodeAt(this.offset);
     return (
-      (character >= 'A' && character <= 'Z') ||
-      (character >= 'a' && character <= 'z')
+      (code >= UPPER_A && code <= UPPER_Z) ||
+      (code >= LOWER_A && code <= LOWER_Z)
     );
   }
 
@@ -127,7 +131,7 @@ export class CubeScanner {
   readNumbers(
     subject: string,
     count: number,
-    output: Float64Array | number[],
+    output: Float64Array,
     outputIndex: number,
   ): void {
     let actualCount = 0;

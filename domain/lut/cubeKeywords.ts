@@ -42,8 +42,9 @@ export function readDeclaration(
   declarations: Declarations,
 ): void {
   const {lineNumber} = scanner;
-  const values: number[] = [];
-  scanner.readNumbers(keyword, ARGUMENT_COUNTS[keyword], values, 0);
+  const buffer = new Float64Array(ARGUMENT_COUNTS[keyword]);
+  scanner.readNumbers(keyword, buffer.length, buffer, 0);
+  const values = Array.from(buffer);
   const previous = declarations[keyword];
   if (previous?.values.some((value, index) => value !== values[index])) {
     throw new CubeError(

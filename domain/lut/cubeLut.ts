@@ -23,6 +23,7 @@ export type CubeLut = {
 };
 
 export type CubeErrorCode =
+  | 'cube/empty'
   | 'cube/fileTooLarge'
   | 'cube/sizeTooLarge'
   | 'cube/invalidSize'

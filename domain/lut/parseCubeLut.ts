@@ -23,6 +23,7 @@ type ParserState = {
   /** The rows of the 1D table, followed by those of the 3D table. */
   values: Float64Array;
   valueCount: number;
+  /** 0 until a line has a token. */
   lastContentLineNumber: number;
 };
 
@@ -126,6 +127,9 @@ function createTable(
 
 function createLut(state: ParserState): CubeLut {
   const {declarations, values, valueCount, lastContentLineNumber} = state;
+  if (lastContentLineNumber === 0) {
+    throw new CubeError('cube/empty', 1, 'text has no keyword and no row');
+  }
   if (values.length === 0) {
     throw createMissingSizeError(lastContentLineNumber);
   }
@@ -163,7 +167,7 @@ export async function parseCubeLut(
     declarations: {},
     values: new Float64Array(0),
     valueCount: 0,
-    lastContentLineNumber: 1,
+    lastContentLineNumber: 0,
   };
   while (scanner.offset < text.length) {
     readLines(state, Math.min(scanner.offset + CHUNK_LENGTH, text.length));

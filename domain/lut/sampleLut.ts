@@ -7,9 +7,9 @@ const VIDEO_BLACK = 64 / 1023;
 const VIDEO_SPAN = (940 - 64) / 1023;
 
 /** The position of `rgb[channel]` along its axis, from 0 to `size - 1`. */
-function getPosition(table: CubeTable, rgb: Rgb, channel: 0 | 1 | 2): number {
-  const min = table.domainMin[channel];
-  const fraction = (rgb[channel] - min) / (table.domainMax[channel] - min);
+function getPosition(table: CubeTable, rgb: Rgb, channel: number): number {
+  const min = table.domainMin[channel]!;
+  const fraction = (rgb[channel]! - min) / (table.domainMax[channel]! - min);
   return clamp(fraction, 0, 1) * (table.size - 1);
 }
 
@@ -17,7 +17,7 @@ function getLowerIndex(table: CubeTable, position: number): number {
   return Math.min(Math.floor(position), table.size - 2);
 }
 
-function sampleChannel(table: CubeTable, rgb: Rgb, channel: 0 | 1 | 2): number {
+function sampleChannel(table: CubeTable, rgb: Rgb, channel: number): number {
   const position = getPosition(table, rgb, channel);
   const index = getLowerIndex(table, position);
   const lower = table.values[index * 3 + channel]!;
@@ -33,37 +33,41 @@ function sample1d(table: CubeTable, rgb: Rgb): Rgb {
   ];
 }
 
-type Axis = {stride: number; offset: number; fraction: number};
-
-function locateOnAxis(table: CubeTable, rgb: Rgb, channel: 0 | 1 | 2): Axis {
-  const position = getPosition(table, rgb, channel);
-  const index = getLowerIndex(table, position);
-  const stride = 3 * table.size ** channel;
-  return {stride, offset: index * stride, fraction: position - index};
-}
-
-/** The tetrahedron's vertices are reached from the cell's lowest corner by one step along each axis, largest fraction first. */
+/**
+ * The tetrahedron's vertices lead from the cell's lowest corner to its highest,
+ * by one step along each axis in the order of decreasing fraction.
+ */
 function sample3d(table: CubeTable, rgb: Rgb): Rgb {
-  const axes = [
-    locateOnAxis(table, rgb, 0),
-    locateOnAxis(table, rgb, 1),
-    locateOnAxis(table, rgb, 2),
-  ].sort((left, right) => right.fraction - left.fraction);
-  const {values} = table;
-  let vertex = axes[0]!.offset + axes[1]!.offset + axes[2]!.offset;
-  const output: Rgb = [
-    values[vertex]!,
-    values[vertex + 1]!,
-    values[vertex + 2]!,
-  ];
-  for (const {stride, fraction} of axes) {
-    const next = vertex + stride;
-    output[0] += (values[next]! - values[vertex]!) * fraction;
-    output[1] += (values[next + 1]! - values[vertex + 1]!) * fraction;
-    output[2] += (values[next + 2]! - values[vertex + 2]!) * fraction;
-    vertex = next;
+  const {size, values} = table;
+  let lowest = 0;
+  let maxFraction = -Infinity;
+  let minFraction = Infinity;
+  let fractionSum = 0;
+  let firstStride = 0;
+  let lastStride = 0;
+  for (let channel = 0, stride = 3; channel < 3; channel++, stride *= size) {
+    const position = getPosition(table, rgb, channel);
+    const index = getLowerIndex(table, position);
+    const fraction = position - index;
+    lowest += index * stride;
+    fractionSum += fraction;
+    if (fraction > maxFraction) {
+      maxFraction = fraction;
+      firstStride = stride;
+    }
+    if (fraction <= minFraction) {
+      minFraction = fraction;
+      lastStride = stride;
+    }
   }
-  return output;
+  const midFraction = fractionSum - maxFraction - minFraction;
+  const highest = lowest + 3 * (1 + size + size * size);
+  const interpolate = (channel: number): number =>
+    (1 - maxFraction) * values[lowest + channel]! +
+    (maxFraction - midFraction) * values[lowest + firstStride + channel]! +
+    (midFraction - minFraction) * values[highest - lastStride + channel]! +
+    minFraction * values[highest + channel]!;
+  return [interpolate(0), interpolate(1), interpolate(2)];
 }
 
 /** Takes and returns full-range values. The input is clamped to each table's domain; the output is not clamped. */

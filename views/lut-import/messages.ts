@@ -57,11 +57,15 @@ export const inputDetailMessages: MessageMap<LutInput> = defineMessages({
   },
   video: {
     id: 'lutImport.inputDetail.video',
-    defaultMessage: 'Adds a look to ordinary Rec. 709 footage',
+    defaultMessage: 'Adds a look to ordinary Rec.\u00A0709 footage',
   },
 });
 
 export const failureMessages: MessageMap<ImportFailureCode> = defineMessages({
+  'cube/empty': {
+    id: 'lutImport.failure.empty',
+    defaultMessage: 'The file is empty.',
+  },
   'cube/fileTooLarge': {
     id: 'lutImport.failure.fileTooLarge',
     defaultMessage: 'The file is larger than {maxFileSize}.',
