@@ -81,7 +81,7 @@ export const messages = defineMessages({
   silent: {id: 'recorder.silent', defaultMessage: 'No sound is being recorded'},
   silentDetail: {
     id: 'recorder.silentDetail',
-    defaultMessage: 'Check that your microphone is on and connected.',
+    defaultMessage: 'Check your microphone.',
   },
   cameraStarting: {
     id: 'recorder.cameraStarting',

@@ -36,10 +36,9 @@ export function TimeLeft(): ReactElement | null {
       isCompact
       numberOfLines={2}
       style={styles.text}>
-      {intl.formatMessage(
-        hours > 0 ? templates.hoursLeft : templates.minutesLeft,
-        {hours, minutes},
-      )}
+      {hours > 0
+        ? intl.formatMessage(templates.hoursLeft, {hours, minutes})
+        : intl.formatMessage(templates.minutesLeft, {minutes})}
     </AppText>
   );
 }

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 52,
+    minWidth: 56,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',

@@ -58,5 +58,5 @@ export function TimelapseButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: {position: 'absolute', top: -3, right: 0, pointerEvents: 'none'},
+  badge: {position: 'absolute', top: -1, right: -2, pointerEvents: 'none'},
 });
