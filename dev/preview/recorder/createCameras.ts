@@ -44,6 +44,12 @@ export type Cameras = {
 /** Every lens shows the same source, so its magnification tells them apart. */
 const LENS_SCALES: Record<Lens, number> = {ultrawide: 1, wide: 1.2, front: 1.8};
 const SCENE_DRIFT = 0.02;
+/** The narrower lenses aim at the balloon, which is above the centre of the scene. */
+const SCENE_CENTER_Y: Record<Lens, number> = {
+  ultrawide: 0.5,
+  wide: 0.45,
+  front: 0.44,
+};
 const AUTOMATIC_ISO = 200;
 const TORCH_STOPS = 0.5;
 
@@ -128,7 +134,12 @@ export async function createCameras(options: PreviewOptions): Promise<Cameras> {
       );
       context.scale(scale, scale);
       context.filter = getExposureFilter(stream);
-      context.drawImage(webcam ?? scene, -sourceWidth / 2, -sourceHeight / 2);
+      const centerY = webcam ? 0.5 : SCENE_CENTER_Y[stream.lens];
+      context.drawImage(
+        webcam ?? scene,
+        -sourceWidth / 2,
+        -sourceHeight * centerY,
+      );
       context.restore();
 
       const {logProfile} = cameras.config!;
