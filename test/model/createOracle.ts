@@ -1,5 +1,8 @@
 import {selectRoutes} from '../../store/navigation';
-import {selectActiveTakeId} from '../../store/recording/slice';
+import {
+  selectActiveTakeId,
+  selectRecordingStatus,
+} from '../../store/recording/slice';
 import {
   selectTakeById,
   selectTakeEntries,
@@ -28,6 +31,8 @@ export function createOracle(device) {
   /** Saves that the stored index does not hold yet. */
   const unindexedSaves = new Map();
   const discardedTakeIds = new Set();
+  /** Takes that a kill interrupted and that the user has not asked to save. */
+  const unansweredTakeIds = new Set();
   let shares = [];
   let indexFaultCount = 0;
 
@@ -49,6 +54,12 @@ export function createOracle(device) {
     noteCapture: path => capturedKeys.add(getClipKey(path)),
     noteDamage: path => capturedKeys.delete(getClipKey(path)),
     noteDiscard: takeId => discardedTakeIds.add(takeId),
+    /** Without `takeId`, the consent covers every take. */
+    noteConsent(takeId = null) {
+      return takeId
+        ? unansweredTakeIds.delete(takeId)
+        : unansweredTakeIds.clear();
+    },
     noteIndexFault: () => indexFaultCount++,
     noteIndexWrite(text) {
       [...unindexedSaves.keys()]
@@ -71,6 +82,10 @@ export function createOracle(device) {
         ),
         'a save precedes the index write of the previous one',
       );
+      check(
+        !unansweredTakeIds.has(getTakeId(key)),
+        'a take is recovered without asking',
+      );
       savedKeys.add(key);
       unindexedSaves.set(assetId, {key, indexFaultCount});
     },
@@ -80,7 +95,10 @@ export function createOracle(device) {
       shares.push(share);
       return () => (share.expiresAtMs = Date.now() + HOUR_MS);
     },
-    noteKill({hasPendingWork}) {
+    noteKill({hasPendingWork, runningTakeId}) {
+      if (device.permissions.statuses.microphone === 'granted') {
+        unansweredTakeIds.add(runningTakeId);
+      }
       unindexedSaves.forEach(({key}) => repeatableKeys.add(key));
       unindexedSaves.clear();
       // A share is remembered across a kill only as far as the index could be written.
@@ -108,16 +126,25 @@ export function createOracle(device) {
         'a shared file is deleted too early',
       );
     },
-    /** Holds whenever the store is idle in the foreground and no service fails. */
-    checkIdleState(state, recordingState) {
-      const activeTakeId = selectActiveTakeId(state);
+    /** Holds whenever the store is idle. */
+    checkRecording(state, recordingState) {
       check(
-        (activeTakeId === null) === (recordingState === 'idle'),
+        selectRecordingStatus(state) === recordingState,
         'the store and the recorder disagree about the running take',
       );
+    },
+    /** Holds whenever the store is idle and no service fails. */
+    checkIdleState(state) {
+      const activeTakeId = selectActiveTakeId(state);
       const reachableKeys = selectTakesNotInPhotos(state)
         .flatMap(take => take.clips)
-        .filter(clip => files.has(`${takesDirectory}/${clip.localUri}`))
+        .filter(
+          // A partial clip can already have its final name. `checkFinalState` proves that Retry finds it.
+          ({fileState, localUri}) =>
+            fileState === 'partial' ||
+            (fileState === 'ready' &&
+              files.has(`${takesDirectory}/${localUri}`)),
+        )
         .map(clip => `${clip.takeId}/${clip.orientation}`);
       check(
         getOwedKeys().every(

@@ -28,7 +28,7 @@ export function createScheduler(afterStep) {
 
   return {
     addStep,
-    hasSteps: lane => steps.some(step => step.lane === lane),
+    hasSteps: () => steps.length > 0,
     scheduleCall: (effect, lane = null) =>
       new Promise(resolve => {
         addStep(() => {

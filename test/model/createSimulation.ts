@@ -1,3 +1,4 @@
+import {findRunningTake} from '../../store/recording/runningTake';
 import {selectIsTakeActive} from '../../store/recording/slice';
 import {createAppStore} from '../../store/store';
 import {createFakeDevice, createFakeServices} from '../fakes/createFakeDevice';
@@ -55,7 +56,10 @@ export function createSimulation(photoStatus) {
     },
     /** The pending calls and timers of the process never run. */
     kill() {
-      oracle.noteKill({hasPendingWork: simulation.scheduler.hasSteps(null)});
+      oracle.noteKill({
+        hasPendingWork: simulation.scheduler.hasSteps(),
+        runningTakeId: simulation.select(findRunningTake)?.takeId,
+      });
       const nowMs = Date.now();
       jest.clearAllTimers();
       jest.setSystemTime(nowMs);

@@ -11,9 +11,10 @@ import {
   retryAllSaves,
   saveRecoveredTake,
 } from '../../store/takes/thunks';
-import {closeScreens, commandArbitrary, runCommand} from './commands';
+import {closeScreens} from './commands';
 import {HOUR_MS} from './createOracle';
 import {createSimulation} from './createSimulation';
+import {commandArbitrary, runCommand} from './runCommand';
 
 const SEED = 20270110;
 const SEQUENCE_COUNT = 2000;
@@ -24,13 +25,13 @@ async function checkIdleState(simulation) {
   simulation.faults.clear();
   await simulation.advanceTime(RETRY_DELAY_MS);
   await simulation.settle();
-  const {recordingState} = await simulation.recorder.getRecorderState();
-  simulation.oracle.checkIdleState(simulation.store.getState(), recordingState);
+  simulation.oracle.checkIdleState(simulation.store.getState());
 }
 
 /** Removes every obstacle and answers every take, as a user would. */
 async function saveRemainingTakes(simulation) {
   const {device, dispatch, select, process, settle} = simulation;
+  simulation.oracle.noteConsent();
   device.fileSystem.capacityBytes = 1e12;
   device.permissions.statuses.photos = 'granted';
   while (process.hasOpenShare()) {
