@@ -18,7 +18,7 @@ export const messages = defineMessages({
   },
   lockedNotice: {
     id: 'lut.lockedNotice',
-    defaultMessage: 'This look is being baked into your take.',
+    defaultMessage: 'Baking this look into the take.',
   },
   bake: {id: 'lut.bake', defaultMessage: 'Bake LUT'},
   bakeOff: {
