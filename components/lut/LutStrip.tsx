@@ -14,7 +14,7 @@ import {
   selectLutId,
 } from '../../store/lut/selectors';
 import {chooseLut, requestLutRemoval} from '../../store/lut/thunks';
-import {selectLogProfile} from '../../store/lut/watchLut';
+import {selectLogProfile} from '../../store/camera/selectors';
 import {selectIsTakeActive} from '../../store/recording/slice';
 import {Icon} from '../Icon';
 import {LutThumbnail, THUMBNAIL_RADIUS} from './LutThumbnail';

@@ -2,6 +2,7 @@ import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import type {
   DeviceOrientation,
   HardwareInfo,
+  LogProfile,
   ThermalState,
 } from 'bothways-recorder';
 import {shallowEqual} from 'react-redux';
@@ -92,6 +93,10 @@ export function selectCurrentCandidate(
   return selectIsTakeActive(state)
     ? selectSession(state).candidate
     : selectNextCandidate(state);
+}
+
+export function selectLogProfile(state: RootState): LogProfile | null {
+  return selectCurrentCandidate(state)?.config.logProfile ?? null;
 }
 
 function selectIsSessionCurrent(state: RootState): boolean {

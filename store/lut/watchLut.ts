@@ -1,4 +1,3 @@
-import type {LogProfile} from 'bothways-recorder';
 import {CodedError, getErrorCode} from '../../domain/errors';
 import type {Pixels} from '../../domain/lut/colorConversion';
 import {applyGrading} from '../../domain/lut/grading';
@@ -6,8 +5,9 @@ import {readLutFile} from '../../domain/lut/importedLut';
 import {buildTable} from '../../domain/lut/lutTable';
 import {applyPreset, isPresetId} from '../../domain/lut/presets';
 import {createCoalescedTask} from '../../helpers/createCoalescedTask';
+import {waitForNextFrame} from '../../helpers/waitForNextFrame';
 import {yieldToEventLoop} from '../../helpers/yieldToEventLoop';
-import {selectCurrentCandidate} from '../camera/selectors';
+import {selectLogProfile} from '../camera/selectors';
 import {watchSelector} from '../listeners';
 import {selectActivePlan, selectIsTakeActive} from '../recording/slice';
 import {settingsChanged} from '../settings';
@@ -25,10 +25,6 @@ import {
   type TableRequest,
 } from './selectors';
 import {loadedTableChanged, lutRemoved} from './slice';
-
-export function selectLogProfile(state: RootState): LogProfile | null {
-  return selectCurrentCandidate(state)?.config.logProfile ?? null;
-}
 
 function selectCurrentRequest(state: RootState): TableRequest | null {
   return selectTableRequest(state, selectLogProfile(state));
@@ -127,7 +123,7 @@ function watchIntensity(): AppThunk {
         selectLutIntensity,
         createCoalescedTask(async () => {
           await sendIntensity();
-          await new Promise(resolve => requestAnimationFrame(resolve));
+          await waitForNextFrame();
         }),
       ),
     );

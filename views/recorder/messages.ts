@@ -43,6 +43,7 @@ export const messages = defineMessages({
   lockedHint: {id: 'recorder.lockedHint', defaultMessage: 'Releases the lock'},
   lut: {id: 'recorder.lut', defaultMessage: 'LUT'},
   editLut: {id: 'recorder.editLut', defaultMessage: 'Edit'},
+  bakedLut: {id: 'recorder.bakedLut', defaultMessage: 'LUT BAKED'},
   appleLog: {id: 'recorder.appleLog', defaultMessage: 'LOG'},
   hlg: {id: 'recorder.hlg', defaultMessage: '10-bit HLG'},
   lutHint: {id: 'recorder.lutHint', defaultMessage: 'Shows the LUT controls'},

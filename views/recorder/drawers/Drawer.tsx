@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {FadeInView} from '../../../components/FadeInView';
 import {LutPanel} from '../../../components/lut/LutPanel';
 import {colors, spacing} from '../../../helpers/theme';
-import {selectCurrentCandidate} from '../../../store/camera/selectors';
+import {selectLogProfile} from '../../../store/camera/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {GuidesPanel} from './GuidesPanel';
 import {ManualPanel} from './ManualPanel';
@@ -13,9 +13,7 @@ export type DrawerName = 'manual' | 'lut' | 'guides';
 type Props = {name: DrawerName; onOpenDrawer(name: DrawerName): void};
 
 function DrawerContent({name, onOpenDrawer}: Props): ReactElement {
-  const isLog = useAppSelector(state =>
-    Boolean(selectCurrentCandidate(state)?.config.logProfile),
-  );
+  const isLog = useAppSelector(selectLogProfile) !== null;
   if (name === 'guides') {
     return <GuidesPanel />;
   }

@@ -6,7 +6,8 @@ import {Icon, type IconName} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {colors, radii, spacing} from '../../../helpers/theme';
 import {
-  selectCurrentCandidate,
+  selectCurrentPlan,
+  selectLogProfile,
   selectTimelapseIntervalSec,
 } from '../../../store/camera/selectors';
 import {selectIsAeAfLocked} from '../../../store/controls/selectors';
@@ -54,8 +55,9 @@ export function StatusPills({
   const isIdle = !useAppSelector(selectIsTakeActive);
   const interval = useAppSelector(selectTimelapseIntervalSec);
   const seconds = useAppSelector(state => state.settings.countdownSec);
-  const logProfile = useAppSelector(
-    state => selectCurrentCandidate(state)?.config.logProfile,
+  const logProfile = useAppSelector(selectLogProfile);
+  const isBaked = useAppSelector(
+    state => selectCurrentPlan(state)?.shouldBakeLut,
   );
   return (
     <View style={styles.pills}>
@@ -71,7 +73,9 @@ export function StatusPills({
       {logProfile && (
         <Pill
           icon="bg-colors"
-          label={intl.formatMessage(messages[logProfile])}
+          label={intl.formatMessage(
+            messages[isBaked ? 'bakedLut' : logProfile],
+          )}
           hint={intl.formatMessage(messages.lutHint)}
           onPress={() => onToggleDrawer('lut')}
         />
