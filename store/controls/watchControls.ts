@@ -25,11 +25,12 @@ type AppliedControls = {
   session: Session | null;
   controlsByStream: CameraControls[];
   focusTarget: FocusTarget | null;
-  isTorchOn: boolean;
+  /** Null until it is sent, because a restored session can relight the torch by itself. */
+  isTorchOn: boolean | null;
 };
 
 function createAppliedControls(session: Session | null): AppliedControls {
-  return {session, controlsByStream: [], focusTarget: null, isTorchOn: false};
+  return {session, controlsByStream: [], focusTarget: null, isTorchOn: null};
 }
 
 function selectRunningSession(state: RootState): Session | null {
@@ -83,17 +84,19 @@ function sendFocusAndControls(
 function sendTorch(applied: AppliedControls): AppThunk<Promise<void>> {
   return async (dispatch, getState, {recorder}) => {
     const isTorchOn = selectIsTorchOn(getState());
+    const streamIndex = selectTorchStreamIndex(getState());
     if (
+      streamIndex < 0 ||
       isTorchOn === applied.isTorchOn ||
       applied.session !== selectRunningSession(getState())
     ) {
       return;
     }
     try {
-      await recorder.setTorch(selectTorchStreamIndex(getState()), isTorchOn);
+      await recorder.setTorch(streamIndex, isTorchOn);
       applied.isTorchOn = isTorchOn;
     } catch (error) {
-      if (getErrorCode(error) !== 'torch/unavailable') {
+      if (!isTorchOn || getErrorCode(error) !== 'torch/unavailable') {
         throw error;
       }
       // In another mode the cause is temporary, such as heat.
@@ -123,7 +126,7 @@ export function watchControls(): AppThunk {
         await dispatch(sendFocusAndControls(applied));
         await dispatch(sendTorch(applied));
       } catch {
-        // The session ended during a call. Whatever was not applied goes to the next one.
+        // A call fails when its session ends. Whatever was not applied is sent again by the next run.
       }
       await waitForNextFrame();
     });

@@ -232,6 +232,17 @@ describe('torch', () => {
     expect(setTorch).toHaveBeenCalledWith(1, true);
   });
 
+  test('a torch that is switched off while the camera is lost stays off', async () => {
+    const {recorder} = await launchRecorder();
+    await pressControl('Torch', 'switch');
+    await runAction(() => recorder.emitters.sessionState.emit({state: 'lost'}));
+    await pressControl('Torch', 'switch');
+    await runAction(() =>
+      recorder.emitters.sessionState.emit({state: 'running'}),
+    );
+    expect(recorder.isTorchOn).toBe(false);
+  });
+
   test('the front camera explains why it has none', async () => {
     await launchRecorder({settings: {lastCamera: 'front'}});
     await pressControl('Torch', 'switch');
