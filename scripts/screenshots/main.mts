@@ -1,6 +1,6 @@
 import {chromium} from '@playwright/test';
 import {readdirSync} from 'node:fs';
-import {basename} from 'node:path';
+import {basename, resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {createServer} from 'vite';
 import {findChromium, SOFTWARE_GL_ARGS} from '../chromium';
@@ -65,6 +65,8 @@ const server = options.url
   ? null
   : await createServer({
       configFile: 'dev/preview/vite.config.mts',
+      // Another config would invalidate the cache of a running `npm run dev`.
+      cacheDir: resolve('node_modules/.vite-screenshots'),
       server: {hmr: false, port: 5183},
     }).then(created => created.listen());
 const baseUrl = options.url ?? server!.resolvedUrls!.local[0]!;
