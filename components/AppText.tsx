@@ -17,7 +17,7 @@ type Props = TextProps & {
   isCompact?: boolean;
 };
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 const compactProps: TextProps = {
   numberOfLines: 1,

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../helpers/theme';
-import {AppText} from './AppText';
+import {AppText, MAX_FONT_SCALE} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {ProBadge} from './ProBadge';
 
@@ -16,6 +16,9 @@ export type RowProps = {
   children?: ReactNode;
 };
 
+/** Fits one long word, such as "Microphone", at the normal text size. */
+const MIN_TEXT_WIDTH = 90;
+
 export function Row({
   title,
   detail,
@@ -24,6 +27,8 @@ export function Row({
   isDimmed,
   children,
 }: RowProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.row}>
       {icon && (
@@ -34,7 +39,7 @@ export function Row({
         />
       )}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, {flexBasis}]}>
           <View style={styles.titleLine}>
             <AppText
               variant={icon ? 'bodyStrong' : 'body'}
@@ -72,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: {flexGrow: 1, flexBasis: 96, gap: 1},
+  texts: {flexGrow: 1, gap: 1},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
   title: {flexShrink: 1},
 });

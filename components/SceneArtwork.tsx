@@ -8,19 +8,22 @@ const LANDSCAPE_BORDER_WIDTH = 4;
 /** One scene as an overlapping portrait and landscape clip. */
 export function SceneArtwork({height}: {height: number}): ReactElement {
   const landscapeWidth = height * 0.86;
+  const borderRadius = Math.min(radii.card, height / 8);
   return (
     <View aria-hidden style={[styles.artwork, {height, width: height * 1.24}]}>
       <Image
         source={sceneImage}
-        style={[styles.portrait, {height, width: (height * 9) / 16}]}
+        style={{height, width: (height * 9) / 16, borderRadius}}
       />
-      <View style={[styles.landscapeBorder, {bottom: height * 0.06}]}>
+      <View
+        style={[styles.landscapeBorder, {bottom: height * 0.06, borderRadius}]}>
         <Image
           source={sceneImage}
-          style={[
-            styles.landscape,
-            {width: landscapeWidth, height: (landscapeWidth * 9) / 16},
-          ]}
+          style={{
+            width: landscapeWidth,
+            height: (landscapeWidth * 9) / 16,
+            borderRadius: borderRadius - LANDSCAPE_BORDER_WIDTH,
+          }}
         />
       </View>
     </View>
@@ -29,13 +32,10 @@ export function SceneArtwork({height}: {height: number}): ReactElement {
 
 const styles = StyleSheet.create({
   artwork: {alignSelf: 'center'},
-  portrait: {borderRadius: radii.card},
   landscapeBorder: {
     position: 'absolute',
     right: 0,
     padding: LANDSCAPE_BORDER_WIDTH,
-    borderRadius: radii.card,
     backgroundColor: colors.background,
   },
-  landscape: {borderRadius: radii.card - LANDSCAPE_BORDER_WIDTH},
 });

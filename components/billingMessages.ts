@@ -12,7 +12,7 @@ export const billingMessages = defineMessages({
   restore: {id: 'billing.restore', defaultMessage: 'Restore Purchases'},
   lapsed: {
     id: 'billing.lapsed',
-    defaultMessage: 'Pro is paused until the store confirms your purchase.',
+    defaultMessage: 'Pro is paused until the store confirms it.',
   },
 });
 

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {DowngradeReason, EffectiveFormat} from '../domain/format/types';
+import {screenOpened} from './navigation';
 import type {RootState} from './types';
 
 export type ToastCode =
@@ -49,6 +50,14 @@ export const toastSlice = createSlice({
     toastExpired(state) {
       state.current = null;
     },
+  },
+  extraReducers: builder => {
+    // The downgrade notice belongs to the Recorder, and Settings lists it in full.
+    builder.addCase(screenOpened, state => {
+      if (state.current?.code === 'format/downgraded') {
+        state.current = null;
+      }
+    });
   },
 });
 

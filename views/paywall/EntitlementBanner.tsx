@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {
@@ -11,6 +11,7 @@ import {openPaywall} from '../../store/entitlement/openPaywall';
 import {
   selectEntitlementNotice,
   selectOfflineDaysLeft,
+  type EntitlementNotice,
 } from '../../store/entitlement/selectors';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {bannerMessages as messages} from './messages';
@@ -20,7 +21,10 @@ export function EntitlementBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const notice = useAppSelector(selectEntitlementNotice);
   const days = useAppSelector(selectOfflineDaysLeft);
-  if (notice === null) {
+  const [hiddenNotice, setHiddenNotice] = useState<EntitlementNotice | null>(
+    null,
+  );
+  if (notice === null || notice === hiddenNotice) {
     return null;
   }
   if (notice === 'purchaseQueued') {
@@ -40,6 +44,10 @@ export function EntitlementBanner(): ReactElement | null {
   return (
     <Banner
       icon="wifi"
+      action={{
+        label: intl.formatMessage(messages.hide),
+        onPress: () => setHiddenNotice(notice),
+      }}
       title={intl.formatMessage(messages.needsConnection)}
       detail={
         notice === 'lapsed'

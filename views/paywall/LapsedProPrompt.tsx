@@ -32,12 +32,13 @@ export function LapsedProPrompt({onConfirm, onCancel}: Props): ReactElement {
       style={[
         StyleSheet.absoluteFill,
         styles.scrim,
-        {
-          paddingTop: insets.top + spacing.sm,
-          paddingBottom: Math.max(insets.bottom, spacing.md),
-        },
+        {paddingTop: insets.top + spacing.sm},
       ]}>
-      <FadeInView style={styles.panel}>
+      <FadeInView
+        style={[
+          styles.panel,
+          {paddingBottom: Math.max(insets.bottom, spacing.md)},
+        ]}>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}>
@@ -80,7 +81,6 @@ export function LapsedProPrompt({onConfirm, onCancel}: Props): ReactElement {
 const styles = StyleSheet.create({
   scrim: {
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.md,
     backgroundColor: colors.scrim,
   },
   panel: {
@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
-    borderRadius: radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   content: {gap: spacing.md, paddingBottom: spacing.md},

@@ -127,6 +127,12 @@ describe('Pro without a connection', () => {
     ).toBeOnTheScreen();
   });
 
+  test('has a warning that can be hidden', async () => {
+    await goOffline(5);
+    await pressControl('Hide');
+    expect(screen.queryByText('Pro needs a connection')).toBeNull();
+  });
+
   test('asks after day 7, before a watermarked take starts', async () => {
     await goOffline(8);
     await pressControl('Record');

@@ -101,6 +101,7 @@ export const bannerMessages = defineMessages({
     id: 'entitlement.finishPurchase.detail',
     defaultMessage: 'Tap to get Bothways Pro.',
   },
+  hide: {id: 'entitlement.hide', defaultMessage: 'Hide'},
   notNow: {id: 'entitlement.notNow', defaultMessage: 'Not now'},
   needsConnection: {
     id: 'entitlement.needsConnection',

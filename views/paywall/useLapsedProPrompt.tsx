@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {selectShouldConfirmLapse} from '../../store/entitlement/selectors';
 import {lapseAccepted} from '../../store/entitlement/slice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {toastExpired} from '../../store/toast';
 import {LapsedProPrompt} from './LapsedProPrompt';
 
 type LapsedProGuard = {
@@ -20,8 +21,15 @@ export function useLapsedProPrompt(): LapsedProGuard {
     setDeferred(null);
   }
   return {
-    guardStart: startTake =>
-      shouldConfirm ? setDeferred({startTake}) : startTake(),
+    guardStart(startTake) {
+      if (shouldConfirm) {
+        // The downgrade toast would cover the question, which repeats its text.
+        dispatch(toastExpired());
+        setDeferred({startTake});
+      } else {
+        startTake();
+      }
+    },
     prompt: deferred && (
       <LapsedProPrompt
         onConfirm={() => {

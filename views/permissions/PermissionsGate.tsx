@@ -18,7 +18,7 @@ import {messages, templates} from './messages';
 import {PermissionRow} from './PermissionRow';
 
 const PERMISSION_NAMES: PermissionName[] = ['camera', 'microphone', 'photos'];
-const CONTENT_HEIGHT = 420;
+const CONTENT_HEIGHT = 450;
 
 function getFooterMessage(
   {camera, microphone, photos}: PermissionStatuses,

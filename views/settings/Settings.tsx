@@ -44,6 +44,8 @@ export function Settings(): ReactElement {
         </AppText>
       </View>
       <ScrollView
+        // A choice further down can add a note to the summary, which would move the rows under the finger.
+        maintainVisibleContentPosition={{minIndexForVisible: 0}}
         contentContainerStyle={[
           styles.content,
           {paddingBottom: insets.bottom + spacing.lg},

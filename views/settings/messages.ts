@@ -54,7 +54,7 @@ export const messages = defineMessages({
   watermark: {id: 'settings.watermark', defaultMessage: 'Watermark'},
   watermarkOnDual: {
     id: 'settings.watermarkOnDual',
-    defaultMessage: 'On Dual Rear and Front + Back takes. Never in Single.',
+    defaultMessage: 'Only in Dual Rear and Front\u00a0+\u00a0Back',
   },
   removeWatermark: {id: 'settings.removeWatermark', defaultMessage: 'Remove'},
   off: {id: 'settings.off', defaultMessage: 'Off'},
@@ -88,7 +88,7 @@ export const templates = defineMessages<{
 }>({
   clips: {
     id: 'settings.clips',
-    defaultMessage: '{portraitSize} and {landscapeSize} · {bitrate} each',
+    defaultMessage: '{portraitSize} and {landscapeSize} · {bitrate}\u00a0each',
   },
   upscale: {
     id: 'settings.upscale',
@@ -106,7 +106,7 @@ export const templates = defineMessages<{
   playback: {
     id: 'settings.playback',
     defaultMessage:
-      '{speed}× speed: {recordingMinutes} min of recording plays in {playbackSeconds} s.',
+      '{speed}× speed: {recordingMinutes} min plays back in {playbackSeconds}\u00a0s.',
   },
   unsupportedOptions: {
     id: 'settings.unsupportedOptions',
