@@ -11,6 +11,8 @@ import {saveStatusMessages} from './messages';
 type Props = {status: SaveStatus; detail?: string};
 type StatusIcon = {name: IconName; color: ColorName};
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const WARNING_ICON: StatusIcon = {name: 'warning', color: 'accent'};
 
 const ICONS: Partial<Record<SaveStatus, StatusIcon>> = {
@@ -26,7 +28,9 @@ export function SaveStatusLine({status, detail}: Props): ReactElement {
         <Icon size={14} {...(ICONS[status] ?? WARNING_ICON)} />
       </View>
       <AppText variant="caption" color="textSecondary" style={styles.text}>
-        {detail === undefined ? text : joinDetails(text, detail)}
+        {detail === undefined
+          ? text
+          : joinDetails(text, detail.replace(/ /g, NO_BREAK_SPACE))}
       </AppText>
     </View>
   );

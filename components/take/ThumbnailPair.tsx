@@ -33,7 +33,10 @@ const styles = StyleSheet.create({
     borderColor: colors.guide,
     borderRadius: 6,
   },
-  emptyFrame: {borderColor: colors.track, backgroundColor: colors.surface},
+  emptyFrame: {
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surface,
+  },
   portrait: {top: 0, left: 0, width: 29, height: 50},
   landscape: {right: 0, bottom: 0, width: 43, height: 25},
 });

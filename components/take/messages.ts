@@ -14,7 +14,7 @@ export const takeMessages = {
     },
     discardWarning: {
       id: 'take.discard.warning',
-      defaultMessage: 'Whatever is not in Photos will be gone for good.',
+      defaultMessage: 'Its unsaved clips will be lost.',
     },
     confirmDiscard: {
       id: 'take.discard.confirm',
@@ -76,7 +76,7 @@ export const saveStatusMessages: MessageMap<SaveStatus> = defineMessages({
   saveFailed: localOnly,
   awaitingRecovery: {
     id: 'take.status.awaitingRecovery',
-    defaultMessage: 'Interrupted, not saved yet',
+    defaultMessage: 'Interrupted',
   },
   unreadable: {id: 'take.status.unreadable', defaultMessage: 'Damaged'},
 });

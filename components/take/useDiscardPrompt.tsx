@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../helpers/theme';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSaveStatus} from '../../store/takes/selectors';
@@ -17,43 +17,56 @@ type DiscardPrompt = {
   prompt: ReactElement | null;
 };
 
-export function useDiscardPrompt(takeId: string): DiscardPrompt {
+/** "Keep it" is at the bottom of a column or the right of a row. Put Discard there too, so that a double tap deletes nothing. */
+export function useDiscardPrompt(
+  takeId: string | null,
+  buttonLayout: 'column' | 'row' = 'column',
+): DiscardPrompt {
   const intl = useIntl();
   const dispatch = useAppDispatch();
   const [promptTakeId, setPromptTakeId] = useState<string | null>(null);
-  const status = useAppSelector(state => selectSaveStatus(state, takeId));
+  const status = useAppSelector(state =>
+    takeId === null ? null : selectSaveStatus(state, takeId),
+  );
   // A save can resume by itself while the question is open.
   const isOpen =
-    promptTakeId === takeId && status !== 'saving' && status !== 'saved';
+    takeId !== null &&
+    promptTakeId === takeId &&
+    status !== 'saving' &&
+    status !== 'saved';
   const closePrompt = (): void => setPromptTakeId(null);
   useBackHandler(isOpen, closePrompt);
-  // "Keep it" is last, where the Discard button was, so that a double tap deletes nothing.
-  const prompt = (
+  const isRow = buttonLayout === 'row';
+  const prompt = isOpen ? (
     <FadeInView style={styles.prompt}>
       <MessagePanel
         title={intl.formatMessage(takeMessages.discardQuestion)}
         detail={intl.formatMessage(takeMessages.discardWarning)}
       />
-      <Button
-        variant="destructive"
-        label={intl.formatMessage(takeMessages.confirmDiscard)}
-        onPress={() => dispatch(discardTake(takeId))}
-        style={styles.confirmButton}
-      />
-      <Button
-        variant="plain"
-        label={intl.formatMessage(takeMessages.keep)}
-        onPress={closePrompt}
-      />
+      <View style={[styles.buttons, {flexDirection: buttonLayout}]}>
+        <Button
+          variant="destructive"
+          label={intl.formatMessage(takeMessages.confirmDiscard)}
+          onPress={() => dispatch(discardTake(takeId))}
+          style={isRow && styles.rowButton}
+        />
+        <Button
+          variant={isRow ? 'secondary' : 'plain'}
+          label={intl.formatMessage(takeMessages.keep)}
+          onPress={closePrompt}
+          style={isRow && styles.rowButton}
+        />
+      </View>
     </FadeInView>
-  );
+  ) : null;
   return {
     requestDiscard: () => setPromptTakeId(takeId),
-    prompt: isOpen ? prompt : null,
+    prompt,
   };
 }
 
 const styles = StyleSheet.create({
-  prompt: {gap: spacing.sm},
-  confirmButton: {marginTop: spacing.sm},
+  prompt: {gap: spacing.lg},
+  buttons: {gap: spacing.sm},
+  rowButton: {flex: 1, paddingHorizontal: spacing.xs},
 });

@@ -13,13 +13,19 @@ import {TakeTags} from './TakeTags';
 type Props = {take: Take; bounds: Size};
 
 const GAP = 10;
-/** The two clips side by side are this many times as wide as their longer side. */
+const TAGS_HEIGHT = 30;
+/** At one scale, the two clips are this many times as wide as their longer side. */
 const WIDTH_RATIO = 1 + 9 / 16;
 
-/** The clips of two cameras, side by side at one scale. */
+/** The clips of two cameras, side by side. */
 export function ClipPair({take, bounds}: Props): ReactElement {
   const intl = useIntl();
-  const size = Math.min((bounds.width - GAP) / WIDTH_RATIO, bounds.height);
+  const portrait = Math.min((bounds.width - GAP) / WIDTH_RATIO, bounds.height);
+  const landscape = Math.min(
+    bounds.width - GAP - (portrait * 9) / 16,
+    ((portrait - TAGS_HEIGHT) * 16) / 9,
+  );
+  const sizes = {portrait, landscape};
   return (
     <View style={styles.pair}>
       {take.clips.map(clip => (
@@ -34,7 +40,7 @@ export function ClipPair({take, bounds}: Props): ReactElement {
               <TakeTags take={take} />
             </View>
           )}
-          <PlayableClip clip={clip} size={size} />
+          <PlayableClip clip={clip} size={sizes[clip.orientation]} />
           <View accessible>
             <AppText variant="bodyStrong">
               {intl.formatMessage(orientationMessages[clip.orientation])}

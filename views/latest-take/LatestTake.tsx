@@ -21,7 +21,7 @@ import {TakeDetails} from './TakeDetails';
 
 function getTitle(take: Take, latestTake: Take | null): MessageDescriptor {
   if (isAwaitingRecovery(take)) {
-    return messages.interruptedTitle;
+    return messages.unsavedTitle;
   }
   return take.id === latestTake?.id ? messages.title : messages.earlierTitle;
 }

@@ -62,5 +62,5 @@ export function TakeActions({take, status}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
-  button: {flex: 1, paddingHorizontal: 0},
+  button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 0},
 });

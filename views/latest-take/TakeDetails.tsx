@@ -16,8 +16,8 @@ import {TakeFacts} from './TakeFacts';
 type Props = {take: Take; status: SaveStatus};
 
 /** The height of everything in the sheet except the pictures, at the default text size. */
-const CHROME_HEIGHT = 420;
-const MIN_PICTURE_HEIGHT = 144;
+const CHROME_HEIGHT = 440;
+const MIN_PICTURE_HEIGHT = 128;
 
 export function TakeDetails({take, status}: Props): ReactElement {
   const intl = useIntl();

@@ -7,9 +7,9 @@ export const messages = {
       id: 'latestTake.earlierTitle',
       defaultMessage: 'Earlier Take',
     },
-    interruptedTitle: {
-      id: 'latestTake.interruptedTitle',
-      defaultMessage: 'Interrupted Take',
+    unsavedTitle: {
+      id: 'latestTake.unsavedTitle',
+      defaultMessage: 'Unsaved Take',
     },
     emptyTitle: {id: 'latestTake.empty.title', defaultMessage: 'No takes yet'},
     emptyDetail: {

@@ -1,6 +1,5 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {FadeInView} from '../../components/FadeInView';
 import {colors, radii, spacing} from '../../helpers/theme';
 
@@ -13,7 +12,7 @@ export function FullScreenControls({
   isAdvancing,
   children,
 }: Props): ReactElement | null {
-  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
   const [isHidden, setIsHidden] = useState(false);
   useEffect(() => {
     if (!isAdvancing) {
@@ -25,17 +24,19 @@ export function FullScreenControls({
       setIsHidden(false);
     };
   }, [isAdvancing]);
-  // After the rotation, the top and bottom insets are at the sides.
-  const marginHorizontal = Math.max(insets.top, insets.bottom) + spacing.lg;
+  const pictureWidth = Math.min((window.width * 16) / 9, window.height);
   return isHidden ? null : (
-    <FadeInView style={[styles.bar, {marginHorizontal}]}>{children}</FadeInView>
+    <FadeInView style={[styles.bar, {width: pictureWidth - 2 * spacing.xl}]}>
+      {children}
+    </FadeInView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    alignSelf: 'center',
     marginBottom: spacing.lg,
     borderRadius: radii.round,
-    backgroundColor: colors.overlay,
+    backgroundColor: colors.panel,
   },
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {View} from 'react-native';
 import {advanceTime, pressControl, runAction} from '../../test/launchApp';
 import {adjustControl, performGesture} from '../../test/recorderScreen';
 import {
@@ -127,7 +128,8 @@ describe('full screen', () => {
   test('a vertical drag on the rotated scrubber seeks', async () => {
     const app = await enterFullScreen();
     await layOutScrubber();
-    await performGesture('Position', {absoluteY: 60}, {absoluteY: 160});
+    View.prototype.getBoundingClientRect = () => ({top: 100});
+    await performGesture('Position', {absoluteY: 160}, {absoluteY: 260});
     expect(app.seekTo).toHaveBeenLastCalledWith(7500);
   });
 

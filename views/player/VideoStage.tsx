@@ -32,10 +32,15 @@ export function VideoStage({
   const intl = useIntl();
   const {VideoPlayer} = useServices();
   const [bounds, setBounds] = useState<Size>({width: 0, height: 0});
+  const isPortrait = clip.orientation === 'portrait';
   return (
     <View
       onLayout={({nativeEvent}) => setBounds(nativeEvent.layout)}
-      style={[styles.stage, isFullScreen ? styles.fullScreen : styles.inline]}>
+      style={[
+        styles.stage,
+        isFullScreen ? styles.fullScreen : styles.inline,
+        isPortrait && styles.inset,
+      ]}>
       {status === 'unplayable' ? (
         <MessagePanel
           title={intl.formatMessage(messages.unplayableTitle)}
@@ -53,7 +58,7 @@ export function VideoStage({
           onPress={togglePlayback}
           style={[
             styles.frame,
-            !isFullScreen && styles.rounded,
+            isPortrait && styles.rounded,
             fitInside(clip, bounds),
           ]}>
           <VideoPlayer
@@ -81,7 +86,8 @@ export function VideoStage({
 
 const styles = StyleSheet.create({
   stage: {alignItems: 'center', justifyContent: 'center'},
-  inline: {flex: 1, marginHorizontal: spacing.lg, marginVertical: spacing.sm},
+  inline: {flex: 1, marginVertical: spacing.sm},
+  inset: {marginHorizontal: spacing.lg},
   fullScreen: {position: 'absolute', inset: 0},
   frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   rounded: {borderRadius: radii.media},

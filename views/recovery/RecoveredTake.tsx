@@ -14,6 +14,8 @@ import {joinDetails} from '../../helpers/formatters';
 import {spacing} from '../../helpers/theme';
 import {causeMessages, messages} from './messages';
 
+type Props = {take: Take; hasExplanation: boolean};
+
 const CLIP_SIZE = 128;
 
 function getOutcomeMessage(take: Take): MessageDescriptor {
@@ -26,7 +28,7 @@ function getOutcomeMessage(take: Take): MessageDescriptor {
     : onlyClipMessages[firstClip.orientation];
 }
 
-export function RecoveredTake({take}: {take: Take}): ReactElement {
+export function RecoveredTake({take, hasExplanation}: Props): ReactElement {
   const intl = useIntl();
   return (
     <View style={styles.container}>
@@ -35,19 +37,21 @@ export function RecoveredTake({take}: {take: Take}): ReactElement {
           <PlayableClip key={clip.id} clip={clip} size={CLIP_SIZE} />
         ))}
       </View>
-      <AppText variant="title" accessibilityRole="header" isCentered>
-        {intl.formatMessage(
-          take.state === 'failed' ? messages.unreadableTitle : messages.title,
-        )}
-      </AppText>
-      <View accessible>
-        <AppText color="textSecondary" isCentered>
-          {intl.formatMessage(causeMessages[getRecoveryCause(take)])}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {intl.formatMessage(getOutcomeMessage(take))}
-        </AppText>
-      </View>
+      {hasExplanation && (
+        <>
+          <AppText variant="title" accessibilityRole="header" isCentered>
+            {intl.formatMessage(
+              take.state === 'failed'
+                ? messages.unreadableTitle
+                : messages.title,
+            )}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {intl.formatMessage(causeMessages[getRecoveryCause(take)])}{' '}
+            {intl.formatMessage(getOutcomeMessage(take))}
+          </AppText>
+        </>
+      )}
       <AppText variant="captionStrong" isCentered>
         {joinDetails(formatTakeTime(intl, take), formatTakeExtent(take))}
       </AppText>

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Sheet} from '../../components/Sheet';
 import {useAutoClose} from '../../components/take/useAutoClose';
+import {useDiscardPrompt} from '../../components/take/useDiscardPrompt';
 import {useAppSelector} from '../../store/hooks';
 import {selectRecoveryTakes} from '../../store/takes/selectors';
 import {RecoveredTake} from './RecoveredTake';
@@ -12,14 +13,18 @@ export function Recovery(): ReactElement | null {
   const takes = useAppSelector(selectRecoveryTakes);
   const [selectedTakeId, setSelectedTakeId] = useState(takes[0]?.id);
   const take = takes.find(({id}) => id === selectedTakeId) ?? takes[0];
+  const {requestDiscard, prompt} = useDiscardPrompt(take?.id ?? null);
   useAutoClose(!take);
   if (!take) {
     return null;
   }
   return (
-    <Sheet footer={<RecoveryActions take={take} />}>
-      <RecoveredTake take={take} />
-      {takes.length > 1 && (
+    <Sheet
+      footer={
+        prompt ?? <RecoveryActions take={take} onDiscard={requestDiscard} />
+      }>
+      <RecoveredTake take={take} hasExplanation={!prompt} />
+      {takes.length > 1 && !prompt && (
         <TakePager
           index={takes.indexOf(take)}
           count={takes.length}

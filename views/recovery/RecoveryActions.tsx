@@ -3,24 +3,21 @@ import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
 import {useCloseScreen} from '../../components/screenContext';
 import {takeMessages} from '../../components/take/messages';
-import {useDiscardPrompt} from '../../components/take/useDiscardPrompt';
 import type {Take} from '../../domain/take/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {saveTake} from '../../store/takes/screenThunks';
 import {selectSaveStatus} from '../../store/takes/selectors';
 import {messages} from './messages';
 
-export function RecoveryActions({take}: {take: Take}): ReactElement {
+type Props = {take: Take; onDiscard(): void};
+
+export function RecoveryActions({take, onDiscard}: Props): ReactElement {
   const intl = useIntl();
   const dispatch = useAppDispatch();
   const closeScreen = useCloseScreen();
-  const {requestDiscard, prompt} = useDiscardPrompt(take.id);
   const isSaving = useAppSelector(
     state => selectSaveStatus(state, take.id) === 'saving',
   );
-  if (prompt) {
-    return prompt;
-  }
   return (
     <>
       {take.state === 'failed' ? (
@@ -42,7 +39,7 @@ export function RecoveryActions({take}: {take: Take}): ReactElement {
         variant="destructiveLink"
         label={intl.formatMessage(takeMessages.discard)}
         isDisabled={isSaving}
-        onPress={requestDiscard}
+        onPress={onDiscard}
       />
     </>
   );

@@ -31,7 +31,7 @@ export const TakeCard = memo(function TakeCardContent({
   const intl = useIntl();
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => selectSaveStatus(state, take.id));
-  const {requestDiscard, prompt} = useDiscardPrompt(take.id);
+  const {requestDiscard, prompt} = useDiscardPrompt(take.id, 'row');
   if (status === null) {
     return null;
   }
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1, gap: 1},
   footer: {borderTopWidth: 1, borderTopColor: colors.separator},
-  prompt: {padding: spacing.md, paddingBottom: spacing.xs},
+  prompt: {padding: spacing.md},
   actions: {flexDirection: 'row'},
   action: {flex: 1, paddingHorizontal: 0},
 });
