@@ -1,0 +1,79 @@
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {createDeviceDocumentPicker} from './createDeviceDocumentPicker';
+
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+}));
+
+const uri = 'content://com.android.providers.downloads.documents/document/9';
+const fileSystem = {readText: jest.fn(), remove: jest.fn()};
+const {pickDocument} = createDeviceDocumentPicker(fileSystem);
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.mocked(pick).mockResolvedValue([{uri, name: 'Teal.cube', size: 900}]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([
+      {status: 'success', sourceUri: uri, localUri: 'file:///c%20d/1/document'},
+    ]);
+  fileSystem.readText.mockImplementation(async path => `text of ${path}`);
+});
+
+it('offers every file type, as a copy', async () => {
+  await pickDocument();
+  expect(pick).toHaveBeenCalledWith({mode: 'import'});
+});
+
+it('reports the name and the size', async () => {
+  expect(await pickDocument()).toMatchObject({
+    name: 'Teal.cube',
+    sizeBytes: 900,
+  });
+});
+
+it('copies nothing before the text is needed', async () => {
+  await pickDocument();
+  expect(keepLocalCopy).not.toHaveBeenCalled();
+});
+
+it('resolves with null when the user cancels', async () => {
+  jest.mocked(pick).mockRejectedValue({code: 'OPERATION_CANCELED'});
+  expect(await pickDocument()).toBeNull();
+});
+
+it('rejects when the picker fails', async () => {
+  jest.mocked(pick).mockRejectedValue({code: 'NULL_PRESENTER'});
+  await expect(pickDocument()).rejects.toEqual({code: 'NULL_PRESENTER'});
+});
+
+it('reads a content URI through a local copy', async () => {
+  const document = await pickDocument();
+  expect(await document.readText()).toBe('text of /c d/1/document');
+});
+
+it('can read again after iOS has moved the file', async () => {
+  const document = await pickDocument();
+  await document.readText();
+  jest.mocked(keepLocalCopy).mockRejectedValue(new Error('no such file'));
+  expect(await document.readText()).toBe('text of /c d/1/document');
+});
+
+it('removes the copy even if reading fails', async () => {
+  fileSystem.readText.mockRejectedValue(new Error('EUNSPECIFIED'));
+  const document = await pickDocument();
+  await expect(document.readText()).rejects.toThrow('EUNSPECIFIED');
+  expect(fileSystem.remove).toHaveBeenCalledWith('/c d/1');
+});
+
+it('rejects when the library resolves with a failed copy', async () => {
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([{status: 'error', sourceUri: uri, copyError: 'EIO'}]);
+  const document = await pickDocument();
+  await expect(document.readText()).rejects.toMatchObject({
+    code: 'document/copyFailed',
+  });
+});

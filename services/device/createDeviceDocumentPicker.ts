@@ -1,0 +1,57 @@
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {CodedError, getErrorCode} from '../../domain/errors';
+import type {DocumentPicker} from '../DocumentPicker';
+import type {FileSystem} from '../FileSystem';
+import {convertUriToPath} from './fileUris';
+
+const COPY_FILE_NAME = 'document';
+
+/** Reads a temporary copy, because an Android `content://` URI has no path that the app may open. */
+async function readDocument(
+  uri: string,
+  fileSystem: FileSystem,
+): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: COPY_FILE_NAME}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new CodedError(
+      'document/copyFailed',
+      `uri ${uri}: ${copy.copyError}`,
+    );
+  }
+  const path = convertUriToPath(copy.localUri);
+  try {
+    return await fileSystem.readText(path);
+  } finally {
+    // The library creates one directory for each call.
+    await fileSystem.remove(path.slice(0, path.lastIndexOf('/')));
+  }
+}
+
+export function createDeviceDocumentPicker(
+  fileSystem: FileSystem,
+): DocumentPicker {
+  return {
+    async pickDocument() {
+      try {
+        // In `import` mode iOS returns a copy, which needs no security scope. There is
+        // no `type` filter, because neither system registers a type for .cube files.
+        const [{uri, name, size}] = await pick({mode: 'import'});
+        let text: Promise<string> | undefined;
+        return {
+          name: name ?? '',
+          sizeBytes: size,
+          // On iOS `keepLocalCopy` moves the file, so it can succeed only once.
+          readText: () => (text ??= readDocument(uri, fileSystem)),
+        };
+      } catch (error) {
+        if (getErrorCode(error) === errorCodes.OPERATION_CANCELED) {
+          return null;
+        }
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import Share from 'react-native-share';
+import {deviceShareSheet} from './deviceShareSheet';
+
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+
+const open = jest.mocked(Share.open);
+
+beforeEach(() => {
+  open.mockReset().mockResolvedValue({success: true, message: 'OK'});
+});
+
+it('reports a completed share', async () => {
+  expect(await deviceShareSheet.shareFiles(['/a.mov'])).toBe('shared');
+});
+
+it('shares two files in one sheet', async () => {
+  await deviceShareSheet.shareFiles(['/a.mov', '/b.mov']);
+  expect(open).toHaveBeenCalledWith({
+    urls: ['file:///a.mov', 'file:///b.mov'],
+    failOnCancel: false,
+  });
+});
+
+it('shares one file as a single item', async () => {
+  await deviceShareSheet.shareFiles(['/a.mov']);
+  expect(open).toHaveBeenCalledWith({
+    url: 'file:///a.mov',
+    failOnCancel: false,
+  });
+});
+
+it('reports a cancelled share without an error', async () => {
+  open.mockImplementation(async ({failOnCancel = true}) => {
+    if (failOnCancel) {
+      throw new Error('User did not share');
+    }
+    return {dismissedAction: true, success: false, message: 'CANCELED'};
+  });
+  expect(await deviceShareSheet.shareFiles(['/a.mov'])).toBe('cancelled');
+});
+
+it('rejects an empty list, for which the library never settles', async () => {
+  open.mockReturnValue(new Promise(() => {}));
+  await expect(deviceShareSheet.shareFiles([])).rejects.toMatchObject({
+    code: 'parameter/invalid',
+  });
+});
