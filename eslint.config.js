@@ -32,12 +32,18 @@ function restrictImports(directory, group) {
   };
 }
 
+function includeEsModules(config) {
+  return config.files?.includes('**/*.ts')
+    ? {...config, files: [...config.files, '**/*.mts']}
+    : config;
+}
+
 const aboveViews = [...deviceCode, ...appShell];
 const aboveStore = [...aboveViews, ...views, ...components];
 
 module.exports = [
   {ignores: ['out/', 'ios/', 'android/', '**/.build/']},
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeEsModules),
   {
     rules: {
       'react/react-in-jsx-scope': 'off',
@@ -46,11 +52,11 @@ module.exports = [
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {'@typescript-eslint/no-explicit-any': 'error'},
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: testFiles,
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
