@@ -1,5 +1,4 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {useIntl} from 'react-intl';
 import {
   Pressable,
   ScrollView,
@@ -17,8 +16,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {colors, motion, radii, spacing} from '../helpers/theme';
 import {AppText} from './AppText';
-import {IconButton} from './IconButton';
-import {messages} from './messages';
+import {CloseButton} from './CloseButton';
 import {useCloseScreen} from './screenContext';
 
 type Props = {
@@ -44,7 +42,6 @@ export function Sheet({
   hasList = false,
   footer,
 }: Props): ReactElement {
-  const intl = useIntl();
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
   const closeScreen = useCloseScreen();
@@ -116,13 +113,7 @@ export function Sheet({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
         <View style={styles.closeButton}>
-          <IconButton
-            icon="close"
-            label={intl.formatMessage(messages.close)}
-            background="control"
-            size={34}
-            onPress={closeScreen}
-          />
+          <CloseButton />
         </View>
       </Animated.View>
     </View>

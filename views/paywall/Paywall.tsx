@@ -4,9 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {IconButton} from '../../components/IconButton';
+import {CloseButton} from '../../components/CloseButton';
 import {IntroLayout} from '../../components/IntroLayout';
-import {messages as commonMessages} from '../../components/messages';
 import {useCloseScreen} from '../../components/screenContext';
 import {spacing} from '../../helpers/theme';
 import type {ScreenParams} from '../../services/Navigator';
@@ -59,13 +58,7 @@ export function Paywall({feature}: ScreenParams['Paywall']): ReactElement {
         <Benefits />
       </IntroLayout>
       <View style={[styles.closeButton, {top: insets.top + spacing.xs}]}>
-        <IconButton
-          icon="close"
-          label={intl.formatMessage(commonMessages.close)}
-          background="control"
-          size={34}
-          onPress={closeScreen}
-        />
+        <CloseButton />
       </View>
     </View>
   );
