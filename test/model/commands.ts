@@ -79,6 +79,18 @@ async function startTake(simulation, choice) {
   await capture(simulation, choice);
 }
 
+function share(simulation, choice) {
+  const {dispatch, select, process, oracle} = simulation;
+  const take = pickVisibleTake(simulation, choice);
+  if (take && !select(selectIsSharing, take.id)) {
+    process.shareRequests.set(take.id, {
+      requestedAtMs: Date.now(),
+      indexFaultCount: oracle.getIndexFaultCount(),
+    });
+  }
+  dispatch(shareTake(take?.id, pick(ORIENTATION_SETS, choice)));
+}
+
 async function relaunch(simulation) {
   simulation.kill();
   await simulation.launch();
@@ -132,18 +144,14 @@ export const commands = {
       appLifecycle.emitForeground(true);
     },
   ],
-  share: [
-    6,
-    (simulation, choice) => {
-      const {dispatch, select, process, oracle} = simulation;
-      const take = pickVisibleTake(simulation, choice);
-      if (take && !select(selectIsSharing, take.id)) {
-        process.shareRequests.set(take.id, {
-          requestedAtMs: Date.now(),
-          indexFaultCount: oracle.getIndexFaultCount(),
-        });
-      }
-      dispatch(shareTake(take?.id, pick(ORIENTATION_SETS, choice)));
+  share: [5, share],
+  shareForOverAnHour: [
+    2,
+    async (simulation, choice) => {
+      await simulation.settle();
+      share(simulation, choice);
+      await simulation.settle();
+      await simulation.advanceTime(1.1 * HOUR_MS);
     },
   ],
   closeShareSheet: [3, ({process}) => process.closeShareSheet()],
@@ -173,7 +181,7 @@ export const commands = {
     },
   ],
   openSheet: [
-    1,
+    3,
     (simulation, choice) => {
       const takeId = pickVisibleTake(simulation, choice)?.id ?? null;
       simulation.dispatch(openScreen({name: 'LatestTake', params: {takeId}}));

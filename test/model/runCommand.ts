@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {commands} from './commands';
 
-const REPEATABLE_TAP_PATTERN = /^(tap|share|retry|saveRecovered|discard)/;
+const REPEATABLE_TAP_PATTERN = /^(tap|share$|retry|saveRecovered|discard)/;
 
 export const commandArbitrary = fc.record({
   name: fc.oneof(
