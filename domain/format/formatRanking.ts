@@ -23,21 +23,30 @@ export type CaptureTarget = {
 /** Each rejected candidate delays the preview, so a target gets few attempts. */
 const MAX_CANDIDATES_PER_TARGET = 3;
 
+/** Compares both sides, because Android lists letterboxed sizes such as 1920×824. */
+function coversResolution(
+  format: CameraFormat,
+  resolution: Resolution,
+): boolean {
+  const output = getOutputSize(resolution, 'landscape');
+  return format.width >= output.width && format.height >= output.height;
+}
+
 function findMatchingStreams(
   {camera, usableFormats}: SelectedCamera,
   target: CaptureTarget,
 ): StreamPlan[] {
-  // 4K needs a real 4K stream. 1080p is the last resort, so it accepts a camera's largest format.
-  const outputWidth = getOutputSize(target.resolution, 'landscape').width;
-  const largestWidth = Math.max(...usableFormats.map(format => format.width));
-  const minWidth =
-    target.resolution === '4k'
-      ? outputWidth
-      : Math.min(outputWidth, largestWidth);
+  // 1080p is the last resort, so a camera without 1080p30 contributes its smaller formats.
+  const acceptsAnySize =
+    target.resolution === '1080p' &&
+    !usableFormats.some(
+      format =>
+        coversResolution(format, '1080p') && format.frameRates.includes(30),
+    );
   return usableFormats
     .filter(
       format =>
-        format.width >= minWidth &&
+        (acceptsAnySize || coversResolution(format, target.resolution)) &&
         format.frameRates.includes(target.fps) &&
         (format.supportsStabilization || !target.isStabilized) &&
         (format.logProfile !== null || !target.isLog),

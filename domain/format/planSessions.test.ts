@@ -36,6 +36,65 @@ describe('format selection on an iPhone 13 mini', () => {
   });
 });
 
+describe('format selection on an Android size list', () => {
+  function planWithFormats(sizes, frameRates, settings) {
+    const input = createPlannerInput({fixture: 'androidFlagship', ...settings});
+    const formats = sizes.map(size => {
+      const [width, height] = size.split('x').map(Number);
+      return {
+        ...input.hardware.cameras[0].formats[0],
+        id: size,
+        width,
+        height,
+        frameRates,
+      };
+    });
+    const cameras = input.hardware.cameras.map(camera => ({
+      ...camera,
+      formats,
+    }));
+    return planSessions({...input, hardware: {...input.hardware, cameras}});
+  }
+
+  test('the last 1080p attempt is 1920x1080 and not a letterboxed size', () => {
+    const sizes = [
+      '4000x3000',
+      '3840x2160',
+      '2560x1440',
+      '2400x1080',
+      '1920x1440',
+      '1920x1080',
+      '1920x824',
+      '1280x720',
+    ];
+    const candidates = planWithFormats(sizes, [30], {lastMode: 'dualRear'});
+    expect(getSizes(candidates.at(-1))).toBe('1920x1080 + 1920x1080');
+  });
+
+  test('a letterboxed size does not count as 4K', () => {
+    const [candidate] = planWithFormats(['4000x1800', '1920x1080'], [30], {
+      resolution: '4k',
+    });
+    expect(candidate.downgradeReasons).toEqual(['resolution/hardware']);
+  });
+
+  test('a camera without 1080p uses the size that upscales least', () => {
+    const [candidate] = planWithFormats(
+      ['1280x720', '1600x720', '1440x1080'],
+      [30],
+    );
+    expect(getSizes(candidate)).toBe('1440x1080');
+  });
+
+  test('a camera without 30 fps falls back to 24', () => {
+    const [candidate] = planWithFormats(['1920x1080'], [24]);
+    expect(candidate).toMatchObject({
+      fps: 24,
+      downgradeReasons: ['fps/hardware'],
+    });
+  });
+});
+
 describe('cameras', () => {
   test.each([
     [{lastMode: 'single', lastCamera: 'front'}, ['front']],

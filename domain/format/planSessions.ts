@@ -1,6 +1,6 @@
 import type {EncoderInfo, SessionConfig} from 'bothways-recorder';
 import {getLockedFeature} from '../entitlement/tierRules';
-import {findCamerasWithFallback} from './cameraSelection';
+import {findCamerasWithFallback, type CameraSelection} from './cameraSelection';
 import {canEncodeBothClips, findPreferredEncoder} from './deviceCapabilities';
 import {rankStreamFormats, type CaptureTarget} from './formatRanking';
 import {restrictRequest, type PlannerInput} from './restrictRequest';
@@ -8,6 +8,7 @@ import type {
   CaptureMode,
   DowngradeReason,
   FormatRequest,
+  FrameRate,
   SessionCandidate,
   StreamPlan,
 } from './types';
@@ -19,10 +20,21 @@ function listWithFallback<const Value>(
   return requested === fallback ? [requested] : [requested, fallback];
 }
 
+/** The fastest fixed rate of some Android front cameras is 24 fps. */
+function getFallbackFps({cameras}: CameraSelection): FrameRate {
+  const supports30Fps = cameras.every(({usableFormats}) =>
+    usableFormats.some(format => format.frameRates.includes(30)),
+  );
+  return supports30Fps ? 30 : 24;
+}
+
 /** Log is given up first, then resolution, then fps, then stabilization. */
-function listTargets(request: FormatRequest): CaptureTarget[] {
+function listTargets(
+  request: FormatRequest,
+  fallbackFps: FrameRate,
+): CaptureTarget[] {
   return listWithFallback(request.stabilization, false).flatMap(isStabilized =>
-    listWithFallback(request.fps, 30).flatMap(fps =>
+    listWithFallback(request.fps, fallbackFps).flatMap(fps =>
       listWithFallback(request.resolution, '1080p').flatMap(resolution =>
         listWithFallback(request.logEnabled, false).map(isLog => ({
           resolution,
@@ -93,7 +105,7 @@ export function planSessions(input: PlannerInput): SessionCandidate[] {
   }
   const {mode} = selection;
   const {request, reasons} = restrictRequest(input, selection);
-  return listTargets(request)
+  return listTargets(request, getFallbackFps(selection))
     .filter(target => isEncodable(encoder, target))
     .flatMap(target =>
       rankStreamFormats(selection, target).map(streams => ({

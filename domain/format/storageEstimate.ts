@@ -7,7 +7,7 @@ export const MIN_FREE_BYTES_TO_START = 500_000_000;
 export const MIN_FREE_BYTES_TO_CONTINUE = 200_000_000;
 
 /** Real seconds per second of playback: 1, except in a time-lapse. */
-export function getTimeCompression(plan: RecordingPlan): number {
+function getTimeCompression(plan: RecordingPlan): number {
   return plan.timelapseIntervalSec === null
     ? 1
     : plan.timelapseIntervalSec * plan.effectiveFormat.fps;
