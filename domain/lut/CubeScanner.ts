@@ -22,6 +22,8 @@ const POWERS_OF_TEN = Array.from(
   (_, exponent) => Number(`1e${exponent}`),
 );
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+/** How older Windows tools print NaN and infinity, such as `-1.#IND00`. The `#` does not start a comment. */
+const WINDOWS_NON_FINITE_SUFFIX = /^#(IND|INF|QNAN|SNAN)\d*/;
 const MAX_QUOTED_LENGTH = 32;
 
 /** Whether `code` is whitespace, a line break or a control character. */
@@ -152,6 +154,16 @@ export class CubeScanner {
 
   private readNumberToken(): number {
     const token = this.readToken();
+    if (token.endsWith('.')) {
+      const suffix = this.text.slice(
+        this.offset,
+        this.offset + MAX_QUOTED_LENGTH,
+      );
+      const match = WINDOWS_NON_FINITE_SUFFIX.exec(suffix);
+      if (match) {
+        throw this.createNumberError(token + match[0]);
+      }
+    }
     const value = NUMBER_PATTERN.test(token) ? Number(token) : NaN;
     if (!Number.isFinite(value)) {
       throw this.createNumberError(token);

@@ -114,3 +114,12 @@ it('reports progress in steps up to 1', async () => {
     '1.0',
   ]);
 });
+
+it.each(['1.#QNAN0', '-1.#IND00', '1.#INF00'])(
+  'refuses %s at the end of a row',
+  async token => {
+    await expect(
+      parseCubeLut(`LUT_1D_SIZE 2\n0 0 ${token}\n1 1 1\n`),
+    ).rejects.toMatchObject({code: 'cube/invalidNumber', lineNumber: 2});
+  },
+);

@@ -66,3 +66,8 @@ it('scales the output out of video range', async () => {
   const output = await sampleText(`LUT_OUT_VIDEO_RANGE\n${IDENTITY}`, input);
   expectClose(output, [0, 0.5, 1]);
 });
+
+it('does not overflow between the extreme values of a 1D table', async () => {
+  const text = 'LUT_1D_SIZE 2\n-1e308 0 0\n1e308 1 1';
+  expect(await sampleText(text, [0, 0, 0])).toEqual([-1e308, 0, 0]);
+});

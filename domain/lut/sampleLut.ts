@@ -22,7 +22,8 @@ function sampleChannel(table: CubeTable, rgb: Rgb, channel: number): number {
   const index = getLowerIndex(table, position);
   const lower = table.values[index * 3 + channel]!;
   const upper = table.values[index * 3 + 3 + channel]!;
-  return lower + (upper - lower) * (position - index);
+  const fraction = position - index;
+  return lower * (1 - fraction) + upper * fraction;
 }
 
 function sample1d(table: CubeTable, rgb: Rgb): Rgb {
@@ -62,12 +63,12 @@ function sample3d(table: CubeTable, rgb: Rgb): Rgb {
   }
   const midFraction = fractionSum - maxFraction - minFraction;
   const highest = lowest + 3 * (1 + size + size * size);
-  const interpolate = (channel: number): number =>
+  const interpolateChannel = (channel: number): number =>
     (1 - maxFraction) * values[lowest + channel]! +
     (maxFraction - midFraction) * values[lowest + firstStride + channel]! +
     (midFraction - minFraction) * values[highest - lastStride + channel]! +
     minFraction * values[highest + channel]!;
-  return [interpolate(0), interpolate(1), interpolate(2)];
+  return [interpolateChannel(0), interpolateChannel(1), interpolateChannel(2)];
 }
 
 /** Takes and returns full-range values. The input is clamped to each table's domain; the output is not clamped. */
