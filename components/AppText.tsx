@@ -13,7 +13,7 @@ type Props = TextProps & {
   isCentered?: boolean;
   /** Tabular digits, for a number that changes. */
   isNumeric?: boolean;
-  /** For a control of a fixed size: one line that shrinks to fit. */
+  /** For a control of a fixed size: one line that shrinks to fit. `style` must not set `lineHeight`. */
   isCompact?: boolean;
 };
 
@@ -34,17 +34,19 @@ export function AppText({
   style,
   ...textProps
 }: Props): ReactElement {
+  // iOS shrinks the font but not the line height, so text whose frame is a rounding error too short would drop to 4 points.
+  const {lineHeight, ...fontStyle} = typography[variant];
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(isCompact && compactProps)}
       {...textProps}
       style={[
-        typography[variant],
+        fontStyle,
         {color: colors[color]},
         isCentered && styles.centered,
         isNumeric && styles.numeric,
-        isCompact && styles.compact,
+        isCompact ? styles.compact : {lineHeight},
         style,
       ]}
     />
