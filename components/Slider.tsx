@@ -3,7 +3,12 @@ import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {clamp} from '../domain/math';
-import {colors, MIN_TOUCH_SIZE, radii} from '../helpers/theme';
+import {
+  colors,
+  MAX_TAP_DISTANCE,
+  MIN_TOUCH_SIZE,
+  radii,
+} from '../helpers/theme';
 import {getAdjustableProps} from './adjustable';
 
 type Props = {
@@ -75,6 +80,7 @@ export function Slider({
   }
   const tap = Gesture.Tap()
     .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
     .onStart(touch => commitValue(getValueAt(touch)));
 
   return (

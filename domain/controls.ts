@@ -14,8 +14,8 @@ export type ControlScale = {
   toTick(value: number): number;
   fromTick(tick: number): number;
   ticksPerDetent: number;
-  /** Where the ruler rests while the control is automatic. */
-  restingValue: number;
+  /** The value at the centre of the ruler while the control is automatic. */
+  initialValue: number;
 };
 
 /** Beyond these limits the picture is unusable, and the ruler would be long. */
@@ -29,26 +29,26 @@ export const CONTROL_SCALES: Record<ManualControl, ControlScale> = {
     toTick: zoom => Math.log2(zoom) * 10,
     fromTick: tick => Number((2 ** (tick / 10)).toFixed(2)),
     ticksPerDetent: 5,
-    restingValue: 1,
+    initialValue: 1,
   },
   iso: {
     toTick: iso => Math.log2(iso / 100) * 6,
     fromTick: tick =>
       Number((100 * 2 ** (Math.round(tick) / 6)).toPrecision(2)),
     ticksPerDetent: 6,
-    restingValue: 100,
+    initialValue: 100,
   },
   exposureBias: {
     toTick: bias => bias * 10,
     fromTick: tick => Math.round(tick) / 10,
     ticksPerDetent: 5,
-    restingValue: 0,
+    initialValue: 0,
   },
   focusPosition: {
     toTick: position => position * 50,
     fromTick: tick => Math.round(tick * 2) / 100,
     ticksPerDetent: 5,
-    restingValue: 0.5,
+    initialValue: 0.5,
   },
 };
 
@@ -58,11 +58,10 @@ export function getControlRange(
   control: ManualControl,
 ): NumericRange | null {
   switch (control) {
-    case 'zoom':
-      return {
-        min: camera.zoomRange.min,
-        max: Math.min(camera.zoomRange.max, MAX_ZOOM),
-      };
+    case 'zoom': {
+      const {min, max} = camera.zoomRange;
+      return max > min ? {min, max: Math.min(max, MAX_ZOOM)} : null;
+    }
     case 'iso':
       return camera.isoRange;
     case 'exposureBias':
@@ -81,10 +80,9 @@ export function clampToRange(value: number, {min, max}: NumericRange): number {
   return clamp(value, min, max);
 }
 
-/** Three presets at most. A camera that zooms out below 1 offers its widest view first. */
-export function listZoomPresets({min, max}: NumericRange): number[] {
-  const presets = min < 1 ? [min, ...ZOOM_PRESETS] : ZOOM_PRESETS;
-  return presets.filter(zoom => zoom <= max).slice(0, ZOOM_PRESETS.length);
+export function listZoomPresets(camera: CameraInfo): number[] {
+  const range = getControlRange(camera, 'zoom');
+  return range ? ZOOM_PRESETS.filter(zoom => zoom <= range.max) : [];
 }
 
 /** The number of detents at or below `tick`. It changes when the ruler crosses one. */

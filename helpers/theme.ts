@@ -65,6 +65,9 @@ export const typography = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** A touch that moves further, in points, is not a tap. A tap gesture has no limit by default. */
+export const MAX_TAP_DISTANCE = 12;
+
 /** Reanimated skips timing animations while Reduce Motion is on. */
 export const motion = {duration: 200} as const;
 

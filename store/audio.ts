@@ -5,7 +5,7 @@ import {selectActivePlan, selectRecordingStatus} from './recording/slice';
 import type {AppThunk, RootState} from './types';
 
 /** Below the noise floor of a working microphone in a quiet room. */
-export const SILENCE_THRESHOLD_DB = -70;
+const SILENCE_THRESHOLD_DB = -70;
 
 const SILENCE_TIMEOUT_MS = 5000;
 

@@ -14,7 +14,7 @@ export const navigationSlice = createSlice({
     screenOpened(state, {payload}: PayloadAction<Route>) {
       state.routes.push(payload);
     },
-    /** Dispatched when a screen unmounts, so that it covers Back and swipe gestures too. */
+    /** Dispatched once the screen is gone, so that it covers Back and swipe gestures too. */
     screenClosed(state, {payload}: PayloadAction<ScreenName>) {
       state.routes = state.routes.filter(route => route.name !== payload);
     },

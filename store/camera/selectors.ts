@@ -63,7 +63,7 @@ const selectFormatRequest = createSelector(
   {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-export const selectPlannerInput = createSelector(
+const selectPlannerInput = createSelector(
   [selectHardware, selectFormatRequest, selectIsPro],
   (hardware, request, isPro): PlannerInput | null =>
     hardware && {hardware, request, isPro},

@@ -1,27 +1,23 @@
 import {getErrorCode} from '../../domain/errors';
 import {getSessionKey} from '../../domain/format/planSessions';
-import type {
-  DowngradeReason,
-  SessionCandidate,
-} from '../../domain/format/types';
+import type {CaptureMode, SessionCandidate} from '../../domain/format/types';
 import {createCoalescedTask} from '../../helpers/createCoalescedTask';
 import {addAppListener, watchSelector} from '../listeners';
-import {selectIsScreenOpen, selectTopScreen} from '../navigation';
+import {selectIsScreenOpen} from '../navigation';
 import {selectIsGateVisible} from '../permissions';
 import {selectIsTakeActive} from '../recording/slice';
+import {settingsChanged} from '../settings';
 import {appForegrounded, selectIsForeground} from '../system';
-import {toastShown} from '../toast';
 import type {AppThunk, RootState} from '../types';
 import {
-  selectCurrentPlan,
   selectNextCandidate,
   selectNextSessionKey,
   selectSession,
-  selectSessionStatus,
 } from './selectors';
 import {
   deviceOrientationChanged,
   hardwareLoaded,
+  rejectionsCleared,
   sessionAvailabilityChanged,
   sessionConfigured,
   sessionFailed,
@@ -30,6 +26,7 @@ import {
   sessionRequested,
   thermalStateChanged,
 } from './slice';
+import {watchDowngrades} from './watchDowngrades';
 
 const NEXT_CANDIDATE_CODES = ['session/unsupported', 'session/costExceeded'];
 
@@ -105,14 +102,32 @@ export function loadHardware(
   };
 }
 
-export function restartSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    await dispatch(loadHardware());
+/** A released session is outdated, so `watchSession` configures it again. */
+function resetFailedSession(): AppThunk {
+  return (dispatch, getState) => {
+    const {status} = selectSession(getState());
     if (
-      !selectIsTakeActive(getState()) &&
-      selectSession(getState()).status !== 'running'
+      (status === 'unavailable' || status === 'failed') &&
+      !selectIsTakeActive(getState())
     ) {
       dispatch(sessionReleased());
+    }
+  };
+}
+
+export function restartSession(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(loadHardware());
+    dispatch(resetFailedSession());
+  };
+}
+
+/** Retries a mode whose sessions were all rejected, because the cause can be temporary, such as a camera in use. */
+export function chooseMode(mode: CaptureMode): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(settingsChanged({lastMode: mode}));
+    if (selectNextCandidate(getState())?.mode !== mode) {
+      dispatch(rejectionsCleared());
     }
   };
 }
@@ -135,39 +150,6 @@ function resynchronizeSession(): AppThunk<Promise<void>> {
       dispatch(sessionReleased());
     }
   };
-}
-
-/** Shows a toast for each new downgrade, once the Recorder is on top and the session has started. */
-function watchDowngrades(): AppThunk {
-  let announcedReasons: DowngradeReason[] = [];
-  return dispatch =>
-    dispatch(
-      watchSelector(
-        state =>
-          selectTopScreen(state) === 'Home' &&
-          selectSessionStatus(state) === 'running'
-            ? selectCurrentPlan(state)
-            : null,
-        plan => {
-          if (!plan) {
-            return;
-          }
-          const reason = plan.downgradeReasons.find(
-            item => !announcedReasons.includes(item),
-          );
-          announcedReasons = plan.downgradeReasons;
-          if (reason) {
-            dispatch(
-              toastShown({
-                code: 'format/downgraded',
-                reason,
-                format: plan.effectiveFormat,
-              }),
-            );
-          }
-        },
-      ),
-    );
 }
 
 /** Keeps the native session equal to the planner's best candidate. */

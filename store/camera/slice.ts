@@ -100,6 +100,9 @@ const cameraSlice = createSlice({
     sessionRejected(state, {payload: key}: PayloadAction<string>) {
       state.rejectedSessionKeys.push(key);
     },
+    rejectionsCleared(state) {
+      state.rejectedSessionKeys = [];
+    },
     sessionFailed(state, {payload}: PayloadAction<'unavailable' | 'failed'>) {
       state.session.status = payload;
     },
@@ -127,6 +130,7 @@ export const {
   sessionRequested,
   sessionConfigured,
   sessionRejected,
+  rejectionsCleared,
   sessionFailed,
   sessionAvailabilityChanged,
   sessionReleased,

@@ -38,8 +38,24 @@ export function selectTorchStreamIndex(state: RootState): number {
   );
 }
 
-export function selectIsTorchAvailable(state: RootState): boolean {
-  return selectTorchStreamIndex(state) >= 0 && !state.controls.isTorchDisabled;
+/** The code of the toast that explains why the torch is unavailable, or null if it is available. */
+export function selectTorchUnavailableReason(
+  state: RootState,
+):
+  | 'camera/torchBackOnly'
+  | 'camera/torchUnavailable'
+  | 'camera/controlUnsupported'
+  | null {
+  if (selectTorchStreamIndex(state) >= 0) {
+    return state.controls.isTorchDisabled ? 'camera/torchUnavailable' : null;
+  }
+  const streams = selectCurrentCandidate(state)?.streams;
+  if (!streams) {
+    return 'camera/torchUnavailable';
+  }
+  return streams.every(({camera}) => camera.lens === 'front')
+    ? 'camera/torchBackOnly'
+    : 'camera/controlUnsupported';
 }
 
 function applyTier(values: ManualValues, isPro: boolean): ManualValues {

@@ -6,10 +6,9 @@ import {
   selectControlValue,
   selectHasPerStreamControls,
   selectIsAeAfLocked,
-  selectIsTorchAvailable,
   selectIsTorchOn,
   selectSelectedCamera,
-  selectTorchStreamIndex,
+  selectTorchUnavailableReason,
 } from './selectors';
 import {
   focusRequested,
@@ -76,18 +75,9 @@ export function toggleLock(): AppThunk {
 
 export function toggleTorch(): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    if (selectIsTorchAvailable(state)) {
-      dispatch(torchToggled(!selectIsTorchOn(state)));
-      return;
-    }
-    const isFrontOnly =
-      selectTorchStreamIndex(state) < 0 &&
-      selectSelectedCamera(state)?.lens === 'front';
+    const code = selectTorchUnavailableReason(getState());
     dispatch(
-      toastShown({
-        code: isFrontOnly ? 'camera/torchBackOnly' : 'camera/torchUnavailable',
-      }),
+      code ? toastShown({code}) : torchToggled(!selectIsTorchOn(getState())),
     );
   };
 }

@@ -17,7 +17,7 @@ import {selectIsTakeActive} from '../recording/slice';
 import {toastShown} from '../toast';
 import type {AppThunk, RootState} from '../types';
 import {getLutPath} from './lutFiles';
-import {selectLutDialog} from './selectors';
+import {selectIsPickerOpen, selectLutDialog} from './selectors';
 import {
   dialogChanged,
   importProgressed,
@@ -137,7 +137,7 @@ function storeLut(
 export function importLut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (
-      getState().lut.isPickerOpen ||
+      selectIsPickerOpen(getState()) ||
       dispatch(refuseIfLocked(selectIsTakeActive))
     ) {
       return;

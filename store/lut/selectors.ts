@@ -21,6 +21,8 @@ export const selectImportedLuts = (state: RootState): ImportedLut[] =>
 export const selectGrading = (state: RootState): Grading => state.lut.grading;
 export const selectLutDialog = (state: RootState): LutDialog | null =>
   state.lut.dialog;
+export const selectIsPickerOpen = (state: RootState): boolean =>
+  state.lut.isPickerOpen;
 
 /** True while the running take bakes the LUT. */
 export const selectIsLutLocked = (state: RootState): boolean =>

@@ -15,6 +15,7 @@ import {
   recordTake,
   runAction,
 } from '../../test/launchApp';
+import {adjustControl} from '../../test/recorderScreen';
 
 const INVERTED_CUBE = createCubeText(2, rgb => rgb.map(value => 1 - value));
 /** The entry for a signal of 0.25 in each channel. */
@@ -55,13 +56,6 @@ async function importFile(app, document = {}) {
   await advanceTime();
 }
 
-async function stepSlider(name, actionName) {
-  fireEvent(screen.getByRole('adjustable', {name}), 'accessibilityAction', {
-    nativeEvent: {actionName},
-  });
-  await advanceTime();
-}
-
 const getShadow = app => app.recorder.lut.slice(SHADOW_INDEX, SHADOW_INDEX + 3);
 const listLutFiles = ({fileSystem}) =>
   [...fileSystem.files.keys()].filter(path =>
@@ -99,7 +93,7 @@ describe('choosing', () => {
 
   it('changes the intensity', async () => {
     const app = await launchIntoDrawer({lutId: 'warm'});
-    await stepSlider('Intensity', 'decrement');
+    await adjustControl('Intensity', 'decrement');
     expect(app.recorder.lutIntensity).toBe(0.9);
   });
 
@@ -123,7 +117,7 @@ describe('choosing', () => {
     const app = await launchIntoDrawer({lutId: 'natural'});
     const ungradedShadow = getShadow(app);
     await pressControl('Adjust colour');
-    await stepSlider('Temperature', 'increment');
+    await adjustControl('Temperature', 'increment');
     expect(getShadow(app)).not.toEqual(ungradedShadow);
     await pressControl('Reset');
     expect(getShadow(app)).toEqual(ungradedShadow);

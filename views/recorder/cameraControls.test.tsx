@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {CodedError} from '../../domain/errors';
+import {MAX_TAP_DISTANCE} from '../../helpers/theme';
 import {setControlValue} from '../../store/controls/thunks';
 import {advanceTime, pressControl, runAction} from '../../test/launchApp';
 import {DEVICE_ORIENTATIONS} from '../../test/planning';
@@ -163,6 +165,11 @@ describe('focus point', () => {
     },
   );
 
+  test('a swipe is not a tap', async () => {
+    await launchRecorder();
+    expect(getByGestureTestId('tap-0').config.maxDist).toBe(MAX_TAP_DISTANCE);
+  });
+
   test('a tap selects that camera for the manual controls', async () => {
     const {recorder} = await launchRecorder({settings: {lastMode: 'dualRear'}});
     await performGesture('tap-1', {x: 10, y: 10});
@@ -249,6 +256,13 @@ describe('torch', () => {
     expect(
       screen.getByText('The torch works with the back camera only.'),
     ).toBeOnTheScreen();
+  });
+
+  test('a screen reader hears why it is unavailable', async () => {
+    await launchRecorder({settings: {lastCamera: 'front'}});
+    expect(
+      screen.getByHintText('The torch works with the back camera only.'),
+    ).toBeDisabled();
   });
 
   test.each([

@@ -1,15 +1,17 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useIsTopScreen} from '../../components/screenContext';
 import {useAppSelector} from '../../store/hooks';
+import {selectIsPickerOpen} from '../../store/lut/selectors';
 import {selectIsForeground} from '../../store/system';
 
 type Countdown = {remainingSec: number | null; start(): void; cancel(): void};
 
-/** With the countdown off, `start` calls `onFinish` at once. Leaving the screen or the app cancels it. */
+/** With the countdown off, `start` calls `onFinish` at once. Covering the screen or leaving the app cancels it. */
 export function useCountdown(onFinish: () => void): Countdown {
   const countdownSec = useAppSelector(state => state.settings.countdownSec);
   const isForeground = useAppSelector(selectIsForeground);
-  const isVisible = useIsTopScreen() && isForeground;
+  const isPickerOpen = useAppSelector(selectIsPickerOpen);
+  const isVisible = useIsTopScreen() && isForeground && !isPickerOpen;
   const [remainingSec, setRemainingSec] = useState<number | null>(null);
   const handleFinish = useEffectEvent(onFinish);
 

@@ -10,7 +10,10 @@ import {
   selectIsMicrophoneSilent,
   selectPeakDb,
 } from '../../../store/audio';
-import {selectTimelapseIntervalSec} from '../../../store/camera/selectors';
+import {
+  selectSessionStatus,
+  selectTimelapseIntervalSec,
+} from '../../../store/camera/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import type {RootState} from '../../../store/types';
 import {messages} from '../messages';
@@ -24,7 +27,9 @@ const FIRST_WARNING_BAR = BAR_COUNT - 2;
 const barIndices = Array.from({length: BAR_COUNT}, (_, index) => index);
 
 function selectLitBarCount(state: RootState): number {
-  const hasAudio = selectTimelapseIntervalSec(state) === null;
+  const hasAudio =
+    selectSessionStatus(state) === 'running' &&
+    selectTimelapseIntervalSec(state) === null;
   return hasAudio
     ? clamp(
         BAR_COUNT + Math.ceil(selectPeakDb(state) / DB_PER_BAR),
@@ -96,5 +101,5 @@ const styles = StyleSheet.create({
   },
   litBar: {backgroundColor: colors.success},
   warningBar: {backgroundColor: colors.accent},
-  caption: {fontSize: 10, lineHeight: 12, fontWeight: '400', letterSpacing: 0},
+  caption: {fontSize: 10, fontWeight: '400', letterSpacing: 0},
 });

@@ -44,5 +44,5 @@ export function TimeLeft(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  text: {textAlign: 'right', fontSize: 12, lineHeight: 15},
+  text: {textAlign: 'right', fontSize: 12},
 });

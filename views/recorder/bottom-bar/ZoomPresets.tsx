@@ -29,10 +29,8 @@ export function ZoomPresets(): ReactElement | null {
   if (!camera) {
     return null;
   }
-  const presets = listZoomPresets(camera.zoomRange);
-  const activePreset = presets
-    .filter(preset => roundZoom(preset) <= zoom)
-    .at(-1);
+  const presets = listZoomPresets(camera);
+  const activePreset = presets.filter(preset => preset <= zoom).at(-1);
   return (
     <View style={styles.presets}>
       {presets.map(preset => {
@@ -41,7 +39,7 @@ export function ZoomPresets(): ReactElement | null {
           <Touchable
             key={preset}
             aria-label={intl.formatMessage(templates.zoomPreset, {
-              zoom: roundZoom(preset),
+              zoom: preset,
             })}
             aria-selected={isActive}
             onPress={() => dispatch(setControlValue('zoom', preset))}
@@ -54,7 +52,7 @@ export function ZoomPresets(): ReactElement | null {
                   isNumeric
                   isCompact
                   style={styles.text}>
-                  {isActive ? `${zoom}×` : roundZoom(preset)}
+                  {isActive ? `${zoom}×` : preset}
                 </AppText>
               </View>
             </Upright>

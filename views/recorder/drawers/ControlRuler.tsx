@@ -49,7 +49,7 @@ export function ControlRuler({
     max: scale.toTick(range.max),
   };
   const currentTick = scale.toTick(
-    value ?? clampToRange(scale.restingValue, range),
+    value ?? clampToRange(scale.initialValue, range),
   );
   const automaticValue = AUTOMATIC_VALUES[control];
 

@@ -55,11 +55,11 @@ export function SessionOverlay(): ReactElement | null {
     case 'starting':
     case 'released':
       return (
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <ActivityIndicator
-            color={colors.text}
-            aria-label={intl.formatMessage(messages.cameraStarting)}
-          />
+        <View
+          accessible
+          aria-label={intl.formatMessage(messages.cameraStarting)}
+          style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <ActivityIndicator color={colors.text} />
         </View>
       );
   }

@@ -13,9 +13,9 @@ import {
   selectCapabilities,
   selectCaptureMode,
 } from '../../../store/camera/selectors';
+import {chooseMode} from '../../../store/camera/session';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectIsTakeActive} from '../../../store/recording/slice';
-import {settingsChanged} from '../../../store/settings';
 import {messages} from '../messages';
 
 /** During a take it is invisible but keeps its height, so that the picture does not move. */
@@ -45,7 +45,7 @@ export function ModePicker(): ReactElement {
         label={intl.formatMessage(messages.mode)}
         segments={segments}
         value={mode}
-        onSelect={lastMode => dispatch(settingsChanged({lastMode}))}
+        onSelect={value => dispatch(chooseMode(value))}
         background="surfaceRaised"
       />
       {firstUnsupported && (

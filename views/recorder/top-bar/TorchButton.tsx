@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
+import {toastMessages} from '../../../components/messages';
 import {
-  selectIsTorchAvailable,
   selectIsTorchOn,
+  selectTorchUnavailableReason,
 } from '../../../store/controls/selectors';
 import {toggleTorch} from '../../../store/controls/thunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
@@ -14,15 +15,20 @@ export function TorchButton(): ReactElement {
   const intl = useIntl();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(selectIsTorchOn);
-  const isAvailable = useAppSelector(selectIsTorchAvailable);
-  const offColor = isAvailable ? 'text' : 'track';
+  const unavailableReason = useAppSelector(selectTorchUnavailableReason);
+  const offColor = unavailableReason ? 'track' : 'text';
   return (
     <UprightButton
       icon="thunderbolt"
       label={intl.formatMessage(messages.torch)}
       accessibilityRole="switch"
       aria-checked={isOn}
-      aria-disabled={!isAvailable}
+      aria-disabled={unavailableReason !== null}
+      accessibilityHint={
+        unavailableReason
+          ? intl.formatMessage(toastMessages[unavailableReason])
+          : undefined
+      }
       color={isOn ? 'accent' : offColor}
       onPress={() => dispatch(toggleTorch())}
     />

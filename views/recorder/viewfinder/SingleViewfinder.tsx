@@ -40,6 +40,8 @@ export function SingleViewfinder({
     ? [landscape, portrait]
     : [portrait, landscape];
   const frame = {...fitRect(portrait.streamSize, {x: 0, y: 0, ...area}), y: 0};
+  // 0 if the stream is itself 16:9 on the screen, as from a sensor that is mounted upright.
+  const cropTravel = frame.height * (1 - wide.previewCrop.height);
   return (
     <>
       <StreamView clip={portrait} frame={frame} visibleRect={WHOLE_FRAME} />
@@ -60,10 +62,10 @@ export function SingleViewfinder({
           style={styles.guide}
         />
       ))}
-      {!isTakeActive && (
+      {!isTakeActive && cropTravel > 0 && (
         <CropHandle
           cropFrame={scaleRect(wide.previewCrop, frame)}
-          travel={frame.height * (1 - wide.previewCrop.height)}
+          travel={cropTravel}
         />
       )}
     </>

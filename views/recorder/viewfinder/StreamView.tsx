@@ -5,7 +5,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {ClipPlan} from '../../../domain/format/types';
 import {useServices} from '../../../helpers/servicesContext';
-import {colors} from '../../../helpers/theme';
+import {colors, MAX_TAP_DISTANCE} from '../../../helpers/theme';
 import {focusCamera, scaleZoom} from '../../../store/controls/thunks';
 import {useAppDispatch} from '../../../store/hooks';
 import {cameraMessages, messages, templates} from '../messages';
@@ -35,7 +35,7 @@ export function StreamView({
   const {CameraPreview} = useServices();
   const streamBounds = getStreamBounds(frame, visibleRect);
 
-  function focusAt(location: Point, shouldLock: boolean): void {
+  function requestFocus(location: Point, shouldLock: boolean): void {
     dispatch(
       focusCamera(
         {streamIndex, point: normalizePoint(location, streamBounds)},
@@ -47,11 +47,12 @@ export function StreamView({
   const tap = Gesture.Tap()
     .withTestId(`tap-${streamIndex}`)
     .runOnJS(true)
-    .onStart(location => focusAt(location, false));
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(location => requestFocus(location, false));
   const longPress = Gesture.LongPress()
     .withTestId(`long-press-${streamIndex}`)
     .runOnJS(true)
-    .onStart(location => focusAt(location, true));
+    .onStart(location => requestFocus(location, true));
   const pinch = Gesture.Pinch()
     .withTestId(`pinch-${streamIndex}`)
     .runOnJS(true)
@@ -68,7 +69,7 @@ export function StreamView({
         accessibilityHint={intl.formatMessage(messages.previewHint)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() =>
-          focusAt({x: frame.width / 2, y: frame.height / 2}, false)
+          requestFocus({x: frame.width / 2, y: frame.height / 2}, false)
         }
         style={[styles.view, toAbsoluteStyle(frame), style]}>
         <CameraPreview
