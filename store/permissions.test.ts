@@ -1,5 +1,6 @@
 import {createDeferred} from '../test/createDeferred';
 import {createFakeDevice} from '../test/fakes/createFakeDevice';
+import {rejectCalls} from '../test/fakes/serviceFaults';
 import {launchStore, settleStore} from '../test/launchStore';
 import {
   gateCompleted,
@@ -7,6 +8,7 @@ import {
   selectIsGateVisible,
   selectPermissionStatuses,
 } from './permissions';
+import {selectIsLaunched} from './system';
 
 const launchWithPermissions = permissions =>
   launchStore(createFakeDevice({permissions}));
@@ -81,4 +83,20 @@ test('a status that was read before a refusal does not replace it', async () => 
   staleStatus.resolve('notRequested');
   await settleStore();
   expect(app.select(selectPermissionStatuses).camera).toBe('denied');
+});
+
+describe('a status that cannot be read', () => {
+  test('does not stop the launch', async () => {
+    const app = await launchStore(createFakeDevice(), ({permissions}) =>
+      rejectCalls(permissions, 'getStatus'),
+    );
+    expect(app.select(selectIsLaunched)).toBe(true);
+  });
+
+  test('does not count as revoked', async () => {
+    const app = await launchWithPermissions({});
+    rejectCalls(app.permissions, 'getStatus');
+    await app.setForeground(true);
+    expect(app.select(selectIsGateVisible)).toBe(false);
+  });
 });

@@ -80,13 +80,16 @@ export const selectIsGateVisible = (state: RootState): boolean =>
 export const selectHasCaptureAccess = (state: RootState): boolean =>
   hasCaptureAccess(state.permissions.statuses);
 
+/** A status that cannot be read keeps its value, so that the launch, which waits for this, continues. */
 export function refreshPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {permissions}) => {
     const previousStatuses = selectPermissionStatuses(getState());
+    const readStatus = (name: PermissionName): Promise<PermissionStatus> =>
+      permissions.getStatus(name).catch(() => previousStatuses[name]);
     const [camera, microphone, photos] = await Promise.all([
-      permissions.getStatus('camera'),
-      permissions.getStatus('microphone'),
-      permissions.getStatus('photos'),
+      readStatus('camera'),
+      readStatus('microphone'),
+      readStatus('photos'),
     ]);
     // Closing a system prompt starts a refresh, whose result can predate the answer.
     if (selectPermissionStatuses(getState()) !== previousStatuses) {

@@ -9,9 +9,34 @@ import {
   pickValidFields,
   type FieldSchemas,
 } from '../domain/validation';
+import {createRetryingTask} from '../helpers/createRetryingTask';
 import type {KeyValueStorage} from '../services/KeyValueStorage';
 
 const SCHEMA_VERSION = 1;
+
+/**
+ * The storage of one record. redux-persist would overwrite the record with the
+ * defaults after a failed read, and would not repeat a failed write.
+ */
+function createRecordStorage(storage: KeyValueStorage): KeyValueStorage {
+  let hasReadRecord = false;
+  let writeLatestValue: () => Promise<void>;
+  const requestWrite = createRetryingTask(() => writeLatestValue());
+  return {
+    async getItem(key) {
+      const text = await storage.getItem(key).catch(() => storage.getItem(key));
+      hasReadRecord = true;
+      return text;
+    },
+    async setItem(key, value) {
+      if (hasReadRecord) {
+        writeLatestValue = () => storage.setItem(key, value);
+        await requestWrite();
+      }
+    },
+    removeItem: key => storage.removeItem(key),
+  };
+}
 
 /** Stores the fields named in `schemas` under `persist:<key>`. An invalid stored field keeps its default. */
 export function persistFields<State extends object>(
@@ -23,7 +48,7 @@ export function persistFields<State extends object>(
   // The typings of redux-persist omit `deserialize`.
   const config: PersistConfig<State> & {deserialize(text: string): unknown} = {
     key,
-    storage,
+    storage: createRecordStorage(storage),
     version: SCHEMA_VERSION,
     whitelist: Object.keys(schemas),
     // After a timeout, defaults would overwrite a record that is only slow to load.
