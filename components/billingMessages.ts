@@ -16,6 +16,14 @@ export const billingMessages = defineMessages({
   },
 });
 
+const sharedResultMessages: ResultMessages = defineMessages({
+  restricted: {
+    id: 'billing.restricted',
+    defaultMessage:
+      'In-app purchases are switched off on this phone. Allow them in Screen Time and try again.',
+  },
+});
+
 const restoreResultMessages: ResultMessages = defineMessages({
   succeeded: {
     id: 'billing.restore.succeeded',
@@ -86,9 +94,9 @@ export function formatBillingResult(
   intl: IntlShape,
   {kind, status}: BillingRequest,
 ): string | null {
-  const message = (
-    kind === 'purchase' ? purchaseResultMessages : restoreResultMessages
-  )[status];
+  const kindMessages =
+    kind === 'purchase' ? purchaseResultMessages : restoreResultMessages;
+  const message = kindMessages[status] ?? sharedResultMessages[status];
   return message ? intl.formatMessage(message) : null;
 }
 

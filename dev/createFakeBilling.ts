@@ -12,6 +12,7 @@ export const BILLING_OUTCOMES = [
   'slow',
   'unreachable',
   'pending',
+  'restricted',
 ] as const;
 
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
@@ -36,8 +37,11 @@ export function createFakeBilling({
   }
 
   async function waitForStore(): Promise<void> {
-    if (billing.outcome === 'unreachable') {
-      throw new CodedError('billing/unreachable', 'outcome is "unreachable"');
+    if (billing.outcome === 'unreachable' || billing.outcome === 'restricted') {
+      throw new CodedError(
+        `billing/${billing.outcome}`,
+        `outcome is "${billing.outcome}"`,
+      );
     }
     if (billing.outcome === 'slow') {
       await new Promise<void>(resolve => setTimeout(resolve, SLOW_DELAY_MS));

@@ -7,7 +7,7 @@ export type PurchaseOutcome =
   | {status: 'pending'}
   | {status: 'cancelled'};
 
-/** Methods reject with `billing/unreachable` or `billing/refused`. */
+/** Methods reject with `billing/unreachable`, `billing/refused` or, if the phone blocks in-app purchases, `billing/restricted`. */
 export interface Billing {
   getProduct(productId: string): Promise<Product>;
   purchase(productId: string): Promise<PurchaseOutcome>;
@@ -15,6 +15,6 @@ export interface Billing {
   restore(): Promise<Entitlement>;
   /** Never prompts. Offline, a result can come from the store's own cache. */
   getEntitlement(): Promise<Entitlement>;
-  /** Reports each transaction, including those outside a call, such as an approved pending purchase or a refund. */
+  /** Reports each transaction, including those outside a call, such as an approved pending purchase. */
   addEntitlementListener(listener: (entitlement: Entitlement) => void): void;
 }

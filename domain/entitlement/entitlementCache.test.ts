@@ -71,6 +71,16 @@ describe('with the clock set back', () => {
     expect(cache.ageMs).toBe(8 * DAY_MS);
   });
 
+  test('setting it right again adds only the time that has passed', () => {
+    const cache = readClock(
+      createProCache(),
+      DAY_MS,
+      -365 * DAY_MS,
+      2 * DAY_MS,
+    );
+    expect(cache.ageMs).toBe(2 * DAY_MS);
+  });
+
   test('a lapsed entitlement does not return', () => {
     expect(getProStatus(readClock(createProCache(), 8 * DAY_MS, 0))).toBe(
       'lapsed',

@@ -27,14 +27,21 @@ export function createCache(entitlement: Entitlement): EntitlementCache {
   };
 }
 
-/** Setting the clock back neither extends nor ends the offline period: counting continues from the new time. */
+/**
+ * While the clock is set back, counting continues from its new reading. Setting it
+ * right again is not elapsed time, so the age is then measured from the verification.
+ */
 export function advanceCache(
   cache: EntitlementCache,
   nowMs: number,
 ): EntitlementCache {
+  const clockAgeMs = nowMs - Date.parse(cache.entitlement.lastVerifiedAt);
+  const isClockSetBack = clockAgeMs < cache.ageMs;
   return {
     ...cache,
-    ageMs: cache.ageMs + Math.max(nowMs - cache.clockMs, 0),
+    ageMs: isClockSetBack
+      ? cache.ageMs + Math.max(nowMs - cache.clockMs, 0)
+      : clockAgeMs,
     clockMs: nowMs,
   };
 }

@@ -11,6 +11,7 @@ import {
   PRO_PRODUCT_ID,
   type Entitlement,
 } from '../../domain/entitlement/entitlement';
+import {CodedError} from '../../domain/errors';
 import type {Billing, PurchaseOutcome} from '../Billing';
 import {convertStoreError, getStoreErrorCode} from './storeErrors';
 import {
@@ -18,9 +19,7 @@ import {
   fetchProduct,
   finishPurchase,
   isPaid,
-  isRefunded,
   listProPurchases,
-  queryEntitlement,
 } from './storePurchases';
 
 type PurchaseCall = {
@@ -33,7 +32,12 @@ async function callStore<Result>(
   operation: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    await initConnection();
+    if (!(await initConnection())) {
+      throw new CodedError(
+        'billing/restricted',
+        'initConnection returned false: iOS does not allow payments',
+      );
+    }
     return await operation();
   } catch (error) {
     throw convertStoreError(error);
@@ -63,68 +67,80 @@ async function resolvePurchaseError(error: unknown): Promise<PurchaseOutcome> {
   throw error;
 }
 
+/**
+ * Gives a retry the result of the call that is still running. iOS would queue a second
+ * call and show its sheet after the first has closed, and Google Play would fail both.
+ */
+function shareRunningCall<Args extends unknown[], Result>(
+  startCall: (...args: Args) => Promise<Result>,
+): (...args: Args) => Promise<Result> {
+  let runningCall: Promise<Result> | null = null;
+  return (...args) =>
+    (runningCall ??= startCall(...args).finally(() => {
+      runningCall = null;
+    }));
+}
+
 /** Create it once, at launch, so that it listens before the first connection delivers unfinished transactions. */
 export function createStoreBilling(): Billing {
   const listeners: ((entitlement: Entitlement) => void)[] = [];
-  // The outcome of `requestPurchase` arrives as an event. A retry after a timeout adds a second call.
-  const openCalls: PurchaseCall[] = [];
-
-  function emitEntitlement(entitlement: Entitlement): void {
-    listeners.forEach(listener => listener(entitlement));
-  }
-
-  function resolveOpenCalls(outcome: PurchaseOutcome): void {
-    openCalls.splice(0).forEach(call => call.resolve(outcome));
-  }
-
-  function rejectOpenCalls(error: unknown): void {
-    openCalls.splice(0).forEach(call => call.reject(error));
-  }
+  /** The outcome of `requestPurchase` arrives as an event. */
+  let purchaseCall: PurchaseCall | undefined;
+  /** A purchase from an event that no list has contained yet. The list can be updated later than the event. */
+  let unlistedPurchase: Purchase | undefined;
 
   function handlePurchase(purchase: Purchase): void {
     if (purchase.productId !== PRO_PRODUCT_ID) {
       return;
     }
-    if (isPaid(purchase)) {
-      const entitlement = convertPurchase(purchase);
-      finishPurchase(purchase);
-      emitEntitlement(entitlement);
-      resolveOpenCalls({status: 'purchased', entitlement});
-    } else if (isRefunded(purchase)) {
-      finishPurchase(purchase);
-      // The user can have bought Pro again. If the query fails, the next verification finds the refund.
-      listProPurchases().then(
-        purchases => emitEntitlement(convertPurchase(purchases.find(isPaid))),
-        () => {},
-      );
-    } else if (purchase.purchaseState === 'pending') {
-      resolveOpenCalls({status: 'pending'});
+    if (!isPaid(purchase)) {
+      purchaseCall?.resolve({status: 'pending'});
+      return;
     }
+    unlistedPurchase = purchase;
+    finishPurchase(purchase);
+    const entitlement = convertPurchase(purchase);
+    listeners.forEach(listener => listener(entitlement));
+    purchaseCall?.resolve({status: 'purchased', entitlement});
   }
 
-  // A refund, and buying an owned product, repeat a transaction id that the default filter would drop.
+  // Buying an owned product repeats a transaction id, which the default filter would drop.
   purchaseUpdatedListener(handlePurchase, {dedupeTransactionIOS: false});
-  purchaseErrorListener(rejectOpenCalls);
+  purchaseErrorListener(error => purchaseCall?.reject(error));
 
   function waitForPurchase(productId: string): Promise<PurchaseOutcome> {
     return new Promise((resolve, reject) => {
-      openCalls.push({resolve, reject});
+      purchaseCall = {resolve, reject};
       requestPurchase({
         type: 'in-app',
         request: {apple: {sku: productId}, google: {skus: [productId]}},
-      }).catch(rejectOpenCalls);
+      }).catch(reject);
     });
+  }
+
+  /** The library has no event for a refund, which shows only as a list without the purchase. */
+  async function queryEntitlement(): Promise<Entitlement> {
+    const listedPurchase = (await listProPurchases()).find(isPaid);
+    if (listedPurchase) {
+      unlistedPurchase = undefined;
+      return convertPurchase(listedPurchase);
+    }
+    // The list comes from a local cache, which can be empty behind a captive portal. The product query needs the server.
+    await fetchProduct(PRO_PRODUCT_ID);
+    return convertPurchase(unlistedPurchase);
   }
 
   return {
     getProduct: productId => callStore(() => fetchProduct(productId)),
-    purchase: productId =>
+    purchase: shareRunningCall(productId =>
       callStore(() => waitForPurchase(productId).catch(resolvePurchaseError)),
-    restore: () =>
+    ),
+    restore: shareRunningCall(() =>
       callStore(async () => {
         await restorePurchases();
         return queryEntitlement();
       }),
+    ),
     getEntitlement: () => callStore(queryEntitlement),
     addEntitlementListener(listener) {
       listeners.push(listener);

@@ -12,12 +12,18 @@ import {
 import {CodedError} from '../../domain/errors';
 import type {Product} from '../Billing';
 
-export function isRefunded(purchase: Purchase): boolean {
-  return 'revocationDateIOS' in purchase && Boolean(purchase.revocationDateIOS);
+export function isPaid(purchase: Purchase): boolean {
+  const isRevoked =
+    'revocationDateIOS' in purchase && Boolean(purchase.revocationDateIOS);
+  return purchase.purchaseState === 'purchased' && !isRevoked;
 }
 
-export function isPaid(purchase: Purchase): boolean {
-  return purchase.purchaseState === 'purchased' && !isRefunded(purchase);
+/** iOS does not report this, and ignores a second `finishTransaction`. */
+function isAcknowledged(purchase: Purchase): boolean {
+  return (
+    'isAcknowledgedAndroid' in purchase &&
+    Boolean(purchase.isAcknowledgedAndroid)
+  );
 }
 
 export function convertPurchase(purchase: Purchase | undefined): Entitlement {
@@ -30,8 +36,7 @@ export function convertPurchase(purchase: Purchase | undefined): Entitlement {
 
 /**
  * Google refunds a purchase that is unfinished after three days. A failure does
- * not withhold Pro: iOS replays the transaction at launch, and
- * `listProPurchases` retries on Android.
+ * not withhold Pro, and `listProPurchases` retries it.
  */
 export function finishPurchase(purchase: Purchase): void {
   finishTransaction({purchase, isConsumable: false}).catch(() => {});
@@ -42,11 +47,7 @@ export async function listProPurchases(): Promise<Purchase[]> {
     ({productId}) => productId === PRO_PRODUCT_ID,
   );
   purchases
-    .filter(isPaid)
-    .filter(
-      purchase =>
-        'isAcknowledgedAndroid' in purchase && !purchase.isAcknowledgedAndroid,
-    )
+    .filter(purchase => isPaid(purchase) && !isAcknowledged(purchase))
     .forEach(finishPurchase);
   return purchases;
 }
@@ -54,20 +55,12 @@ export async function listProPurchases(): Promise<Purchase[]> {
 export async function fetchProduct(productId: string): Promise<Product> {
   const products = await fetchProducts({skus: [productId], type: 'in-app'});
   const product = products?.find(({id}) => id === productId);
-  if (!product) {
+  // For a product that it cannot offer, Google Play returns an entry with an empty price.
+  if (!product?.displayPrice) {
     throw new CodedError(
       'billing/unreachable',
-      `The store returned no product for productId "${productId}"`,
+      `The store returned no price for productId "${productId}"`,
     );
   }
   return {productId, price: product.displayPrice};
-}
-
-export async function queryEntitlement(): Promise<Entitlement> {
-  const purchase = (await listProPurchases()).find(isPaid);
-  if (!purchase) {
-    // The list comes from a local cache, which can be empty behind a captive portal. The product query needs the server.
-    await fetchProduct(PRO_PRODUCT_ID);
-  }
-  return convertPurchase(purchase);
 }

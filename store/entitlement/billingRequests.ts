@@ -1,5 +1,8 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {PRO_PRODUCT_ID} from '../../domain/entitlement/entitlement';
+import {
+  PRO_PRODUCT_ID,
+  type Entitlement,
+} from '../../domain/entitlement/entitlement';
 import {getErrorCode} from '../../domain/errors';
 import {openScreen} from '../navigation';
 import {selectIsTakeActive} from '../recording/slice';
@@ -27,6 +30,8 @@ function getFailureStatus(error: unknown): BillingRequestStatus {
   switch (getErrorCode(error)) {
     case 'billing/unreachable':
       return 'unreachable';
+    case 'billing/restricted':
+      return 'restricted';
     case 'billing/cancelled':
       return 'cancelled';
     default:
@@ -73,12 +78,12 @@ export function purchasePro(): RequestThunk {
     );
 }
 
-export function restorePurchases(): RequestThunk {
-  return (dispatch, getState, {billing}) =>
+function runRestore(queryStore: () => Promise<Entitlement>): RequestThunk {
+  return (dispatch, getState) =>
     dispatch(
       runRequest('restore', async () => {
         const wasPro = selectIsPro(getState());
-        await dispatch(refreshEntitlement(() => billing.restore()));
+        await dispatch(refreshEntitlement(queryStore));
         if (!selectIsPro(getState())) {
           return 'notOwned';
         }
@@ -90,6 +95,11 @@ export function restorePurchases(): RequestThunk {
     );
 }
 
+export function restorePurchases(): RequestThunk {
+  return (dispatch, _getState, {billing}) =>
+    dispatch(runRestore(() => billing.restore()));
+}
+
 export function finishQueuedPurchase(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(openScreen({name: 'Paywall', params: {feature: null}}));
@@ -97,14 +107,14 @@ export function finishQueuedPurchase(): AppThunk<Promise<void>> {
   };
 }
 
+/** Uses `getEntitlement`, because `restore` prompts for sign-in, which only a tap may cause. */
 export function runQueuedRestore(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const status = await dispatch(restorePurchases());
+  return async (dispatch, _getState, {billing}) => {
+    const status = await dispatch(runRestore(() => billing.getEntitlement()));
     if (status === 'notOwned') {
       dispatch(toastShown({code: 'pro/nothingToRestore'}));
     }
-    // Each attempt can show a sign-in prompt, so a refusal is not retried again.
-    if (status === 'refused') {
+    if (status === 'refused' || status === 'restricted') {
       dispatch(requestDequeued('restore'));
       dispatch(toastShown({code: 'pro/restoreFailed'}));
     }

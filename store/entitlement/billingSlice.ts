@@ -17,6 +17,7 @@ export type BillingRequestStatus =
   | 'timedOut'
   | 'offline'
   | 'unreachable'
+  | 'restricted'
   | 'refused';
 
 export type BillingRequest = {

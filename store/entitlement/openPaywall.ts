@@ -3,8 +3,8 @@ import {
   type ProFeature,
   type TierOption,
 } from '../../domain/entitlement/tierRules';
-import {addAppListener} from '../listeners';
-import {openScreen, screenClosed} from '../navigation';
+import {waitUntil} from '../listeners';
+import {openScreen, selectIsScreenOpen} from '../navigation';
 import {selectIsTakeActive} from '../recording/slice';
 import {toastShown} from '../toast';
 import type {AppThunk} from '../types';
@@ -20,18 +20,8 @@ export function openPaywall(
       return false;
     }
     await dispatch(openScreen({name: 'Paywall', params: {feature}}));
-    return new Promise(resolve => {
-      dispatch(
-        addAppListener({
-          predicate: action =>
-            screenClosed.match(action) && action.payload === 'Paywall',
-          effect: (_action, {unsubscribe}) => {
-            unsubscribe();
-            resolve(selectIsPro(getState()));
-          },
-        }),
-      );
-    });
+    await dispatch(waitUntil(state => !selectIsScreenOpen(state, 'Paywall')));
+    return selectIsPro(getState());
   };
 }
 

@@ -126,6 +126,21 @@ describe('online', () => {
     expect(app.select(selectProStatus)).toBe('lapsed');
   });
 
+  test('an owner keeps Pro while the phone blocks in-app purchases', async () => {
+    const device = await createProDevice(30 * DAY_MS);
+    device.billing.outcome = 'restricted';
+    const app = await launchStore(device);
+    await setConnection(app, false);
+    expect(app.select(selectProStatus)).toBe('active');
+  });
+
+  test('blocking in-app purchases gives a free user no Pro', async () => {
+    const app = await launchStore();
+    app.billing.outcome = 'restricted';
+    await app.setForeground(true);
+    expect(app.select(selectProStatus)).toBe('free');
+  });
+
   test('a refund is found on the next return to the foreground', async () => {
     const app = await launchStore(createFakeDevice({isPro: true}));
     app.billing.isOwned = false;

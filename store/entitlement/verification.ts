@@ -1,6 +1,6 @@
 import type {Entitlement} from '../../domain/entitlement/entitlement';
 import {isResponseTrusted} from '../../domain/entitlement/entitlementCache';
-import {CodedError} from '../../domain/errors';
+import {CodedError, getErrorCode} from '../../domain/errors';
 import {selectIsOnline} from '../system';
 import {toastShown} from '../toast';
 import type {AppThunk} from '../types';
@@ -34,9 +34,24 @@ export function refreshEntitlement(
   };
 }
 
+/** While Screen Time blocks in-app purchases, no query can succeed, so an owner would lose Pro for good. */
+function queryOrRenewEntitlement(): AppThunk<Promise<Entitlement>> {
+  return async (_dispatch, getState, {billing}) => {
+    try {
+      return await billing.getEntitlement();
+    } catch (error) {
+      const cache = selectEntitlementCache(getState());
+      if (!cache || getErrorCode(error) !== 'billing/restricted') {
+        throw error;
+      }
+      return {...cache.entitlement, lastVerifiedAt: new Date().toISOString()};
+    }
+  };
+}
+
 /** Never prompts and never rejects. Offline, the cache has aged by the time this call returns its promise. */
 export function verifyEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {billing}) => {
+  return async (dispatch, getState) => {
     const recordFailure = (): void => {
       dispatch(verificationFailed(Date.now()));
     };
@@ -44,7 +59,7 @@ export function verifyEntitlement(): AppThunk<Promise<void>> {
       recordFailure();
     }
     await waitForStore(
-      dispatch(refreshEntitlement(() => billing.getEntitlement())),
+      dispatch(refreshEntitlement(() => dispatch(queryOrRenewEntitlement()))),
       recordFailure,
     ).catch(recordFailure);
   };

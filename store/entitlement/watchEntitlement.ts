@@ -6,7 +6,7 @@ import {runQueuedRestore} from './billingRequests';
 import {selectIsRequestQueued} from './billingSlice';
 import {applyTransaction, verifyEntitlement} from './verification';
 
-/** A restore can prompt for sign-in, which would interrupt a take. */
+/** The result is a toast, which needs the foreground and must not cover a take. */
 function selectCanRestore(state: RootState): boolean {
   return (
     selectIsOnline(state) &&

@@ -24,6 +24,7 @@ const STATUS_ICONS: Partial<Record<BillingRequestStatus, IconName>> = {
   timedOut: 'clock-circle',
   offline: 'wifi',
   unreachable: 'warning',
+  restricted: 'lock',
   refused: 'warning',
 };
 
