@@ -39,7 +39,9 @@ function collectEvents(): AppThunk {
   return (dispatch, _getState, {appInfo}) => {
     dispatch(
       addAppListener({
-        predicate: (_action, state) => selectIsEnabled(state),
+        // An effect costs an AbortController and several promises, and a slider dispatches on every frame.
+        predicate: (action, state, previousState) =>
+          selectIsEnabled(state) && deriveEvent(action, previousState) !== null,
         effect: (action, {getOriginalState}) => {
           const event = deriveEvent(action, getOriginalState());
           if (event) {
