@@ -1,8 +1,10 @@
 import {useState, type ReactElement} from 'react';
+import {useStore} from 'react-redux';
 import {selectShouldConfirmLapse} from '../../store/entitlement/selectors';
 import {lapseAccepted} from '../../store/entitlement/slice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {toastExpired} from '../../store/toast';
+import type {RootState} from '../../store/types';
 import {LapsedProPrompt} from './LapsedProPrompt';
 
 type LapsedProGuard = {
@@ -14,6 +16,7 @@ type LapsedProGuard = {
 
 export function useLapsedProPrompt(): LapsedProGuard {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const shouldConfirm = useAppSelector(selectShouldConfirmLapse);
   const [deferred, setDeferred] = useState<{startTake(): void} | null>(null);
   // Pro can return while the question is open.
@@ -22,7 +25,8 @@ export function useLapsedProPrompt(): LapsedProGuard {
   }
   return {
     guardStart(startTake) {
-      if (shouldConfirm) {
+      // A deferred `startTake` can call this again before the next render.
+      if (selectShouldConfirmLapse(store.getState())) {
         // The downgrade toast would cover the question, which repeats its text.
         dispatch(toastExpired());
         setDeferred({startTake});

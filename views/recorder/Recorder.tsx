@@ -31,10 +31,13 @@ export function Recorder(): ReactElement {
   const isTakeActive = useAppSelector(selectIsTakeActive);
   const [drawer, setDrawer] = useState<DrawerName | null>(null);
   const {guardStart, prompt} = useLapsedProPrompt();
-  const countdown = useCountdown(() => {
-    haptics.playLightImpact();
-    void dispatch(startRecording());
-  });
+  // Pro can lapse during the countdown, so both its start and its end are guarded.
+  const countdown = useCountdown(() =>
+    guardStart(() => {
+      haptics.playLightImpact();
+      void dispatch(startRecording());
+    }),
+  );
   const isCountingDown = countdown.remainingSec !== null;
   useRecordingAnnouncements();
 
@@ -65,40 +68,47 @@ export function Recorder(): ReactElement {
   });
 
   return (
-    <View
-      style={[
-        styles.screen,
-        {paddingTop: insets.top, paddingBottom: insets.bottom},
-      ]}>
-      <TopBar
-        isGuidesDrawerOpen={drawer === 'guides'}
-        onToggleGuides={() => toggleDrawer('guides')}
-      />
-      <View style={styles.modeRow}>
-        <ModePicker />
-        {isTakeActive && <TakeTimer />}
-      </View>
-      <View style={styles.picture}>
-        <Viewfinder />
-        <SessionOverlay />
-        {countdown.remainingSec !== null && (
-          <CountdownOverlay remainingSec={countdown.remainingSec} />
-        )}
-        <View style={styles.notices}>
-          <RecorderBanners />
-          <StatusPills onToggleDrawer={toggleDrawer} />
+    <>
+      <View
+        aria-hidden={prompt !== null}
+        // Otherwise a change of `aria-hidden` would move the camera preview to another native parent.
+        collapsable={false}
+        style={[
+          styles.screen,
+          {paddingTop: insets.top, paddingBottom: insets.bottom},
+        ]}>
+        <TopBar
+          isGuidesDrawerOpen={drawer === 'guides'}
+          onToggleGuides={() => toggleDrawer('guides')}
+        />
+        <View style={styles.modeRow}>
+          <ModePicker />
+          {isTakeActive && <TakeTimer />}
         </View>
-        {drawer && <Drawer name={drawer} onOpenDrawer={setDrawer} />}
+        <View style={styles.picture}>
+          <Viewfinder />
+          <SessionOverlay />
+          {countdown.remainingSec !== null && (
+            <CountdownOverlay remainingSec={countdown.remainingSec} />
+          )}
+          <View style={styles.notices}>
+            <RecorderBanners />
+            <StatusPills onToggleDrawer={toggleDrawer} />
+          </View>
+          {drawer && <Drawer name={drawer} onOpenDrawer={setDrawer} />}
+        </View>
+        <ReadoutBar />
+        <BottomBar
+          isCountingDown={isCountingDown}
+          isDrawerOpen={drawer === 'manual' || drawer === 'lut'}
+          onRecordPress={handleRecordPress}
+          onToggleDrawer={() =>
+            toggleDrawer(drawer === 'lut' ? 'lut' : 'manual')
+          }
+        />
       </View>
-      <ReadoutBar />
-      <BottomBar
-        isCountingDown={isCountingDown}
-        isDrawerOpen={drawer === 'manual' || drawer === 'lut'}
-        onRecordPress={handleRecordPress}
-        onToggleDrawer={() => toggleDrawer(drawer === 'lut' ? 'lut' : 'manual')}
-      />
       {prompt}
-    </View>
+    </>
   );
 }
 
