@@ -14,7 +14,7 @@ const createProCache = (expiresAtMs = null) =>
   createCache(createEntitlement(true, VERIFIED_AT_MS, expiresAtMs));
 
 /** Each offset is one clock reading, relative to the verification. */
-const readClock = (cache, ...offsetsMs) =>
+const advanceThroughOffsets = (cache, ...offsetsMs) =>
   offsetsMs.reduce(
     (current, offsetMs) => advanceCache(current, VERIFIED_AT_MS + offsetMs),
     cache,
@@ -27,7 +27,9 @@ test.each([
   [7 * DAY_MS, 'verificationDue'],
   [7 * DAY_MS + 1, 'lapsed'],
 ])('%i ms after the verification the status is %s', (offsetMs, status) => {
-  expect(getProStatus(readClock(createProCache(), offsetMs))).toBe(status);
+  expect(getProStatus(advanceThroughOffsets(createProCache(), offsetMs))).toBe(
+    status,
+  );
 });
 
 test('a user without a cache is free', () => {
@@ -36,7 +38,7 @@ test('a user without a cache is free', () => {
 
 test('a free user never lapses', () => {
   const cache = createCache(createEntitlement(false, VERIFIED_AT_MS));
-  expect(getProStatus(readClock(cache, 30 * DAY_MS))).toBe('free');
+  expect(getProStatus(advanceThroughOffsets(cache, 30 * DAY_MS))).toBe('free');
 });
 
 test.each([
@@ -46,7 +48,7 @@ test.each([
   'with an expiry after one day, the status at %i ms is %s',
   (offsetMs, status) => {
     const cache = createProCache(VERIFIED_AT_MS + DAY_MS);
-    expect(getProStatus(readClock(cache, offsetMs))).toBe(status);
+    expect(getProStatus(advanceThroughOffsets(cache, offsetMs))).toBe(status);
   },
 );
 
@@ -56,13 +58,13 @@ test('an entitlement that had expired when it was verified is free', () => {
 
 describe('with the clock set back', () => {
   test('Pro stays', () => {
-    expect(getProStatus(readClock(createProCache(), -365 * DAY_MS))).toBe(
-      'active',
-    );
+    expect(
+      getProStatus(advanceThroughOffsets(createProCache(), -365 * DAY_MS)),
+    ).toBe('active');
   });
 
   test('the offline period keeps counting from the new time', () => {
-    const cache = readClock(
+    const cache = advanceThroughOffsets(
       createProCache(),
       4 * DAY_MS,
       -30 * DAY_MS,
@@ -72,7 +74,7 @@ describe('with the clock set back', () => {
   });
 
   test('setting it right again adds only the time that has passed', () => {
-    const cache = readClock(
+    const cache = advanceThroughOffsets(
       createProCache(),
       DAY_MS,
       -365 * DAY_MS,
@@ -82,14 +84,16 @@ describe('with the clock set back', () => {
   });
 
   test('a lapsed entitlement does not return', () => {
-    expect(getProStatus(readClock(createProCache(), 8 * DAY_MS, 0))).toBe(
-      'lapsed',
-    );
+    expect(
+      getProStatus(advanceThroughOffsets(createProCache(), 8 * DAY_MS, 0)),
+    ).toBe('lapsed');
   });
 
   test('an expired entitlement does not return', () => {
     const cache = createProCache(VERIFIED_AT_MS + DAY_MS);
-    expect(getProStatus(readClock(cache, 2 * DAY_MS, 0))).toBe('lapsed');
+    expect(getProStatus(advanceThroughOffsets(cache, 2 * DAY_MS, 0))).toBe(
+      'lapsed',
+    );
   });
 });
 
@@ -99,7 +103,9 @@ test.each([
   [7, 1],
 ])('after %i days offline the warning counts %i', (dayCount, daysLeft) => {
   expect(
-    getOfflineDaysLeft(readClock(createProCache(), dayCount * DAY_MS)),
+    getOfflineDaysLeft(
+      advanceThroughOffsets(createProCache(), dayCount * DAY_MS),
+    ),
   ).toBe(daysLeft);
 });
 

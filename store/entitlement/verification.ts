@@ -65,7 +65,7 @@ export function verifyEntitlement(): AppThunk<Promise<void>> {
   };
 }
 
-/** Applies a purchase, an approval or a refund. These come from a transaction, so they count offline too. */
+/** `entitlement` comes from a transaction and not from the store's cache, so it counts offline too. */
 export function applyTransaction(entitlement: Entitlement): AppThunk {
   return (dispatch, getState) => {
     const wasPro = selectIsPro(getState());

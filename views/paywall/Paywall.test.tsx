@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {DAY_MS} from '../../domain/entitlement/entitlementCache';
 import {openPaywall} from '../../store/entitlement/openPaywall';
 import {selectIsPro} from '../../store/entitlement/slice';
@@ -26,10 +26,14 @@ const isPaywallOpen = ({store}) =>
 const queryButton = name => screen.queryByRole('button', {name});
 
 describe('the Paywall', () => {
-  test('waits for a slow store, then closes', async () => {
-    const app = await launchPaywall('slow');
+  test('shows a spinner while the price loads', async () => {
+    await launchPaywall('slow');
     expect(queryButton('Loading the price…')).toBeBusy();
-    await advanceTime(5000);
+  });
+
+  test('waits for a slow purchase before it closes', async () => {
+    const app = await launchPaywall('succeed');
+    app.billing.outcome = 'slow';
     await pressControl('Buy for $9.99');
     expect(queryButton('Waiting for the store…')).toBeBusy();
     await advanceTime(5000);
@@ -40,15 +44,20 @@ describe('the Paywall', () => {
     ['cancel', /Purchase cancelled/],
     ['pending', /waiting for approval/],
     ['unreachable', /cannot be reached/],
-  ])(
-    'explains the outcome %s and allows another attempt',
-    async (outcome, text) => {
-      await launchPaywall(outcome);
-      await pressControl(/^Buy/);
-      expect(screen.getByRole('alert')).toHaveTextContent(text);
-      expect(queryButton(/^Buy/)).toBeEnabled();
-    },
-  );
+    ['restricted', /Screen Time/],
+  ])('explains the outcome %s', async (outcome, text) => {
+    await launchPaywall(outcome);
+    await pressControl(/^Buy/);
+    expect(screen.getByRole('alert')).toHaveTextContent(text);
+  });
+
+  test('allows another attempt after a failure', async () => {
+    const app = await launchPaywall('unreachable');
+    await pressControl(/^Buy/);
+    app.billing.outcome = 'succeed';
+    await pressControl(/^Buy/);
+    expect(selectIsPro(app.store.getState())).toBe(true);
+  });
 
   test('closes when a pending purchase is approved', async () => {
     const app = await launchPaywall('pending');
@@ -78,6 +87,14 @@ describe('the Paywall', () => {
     await pressControl('Close');
     await runAction(() => store.dispatch(openPaywall(null)));
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('keeps a native view for the VoiceOver escape gesture', async () => {
+    await launchPaywall('succeed');
+    const [view] = screen.root.findAll(
+      ({props}) => props.onAccessibilityEscape,
+    );
+    expect(view.props.collapsable).toBe(false);
   });
 
   test('offers no purchase to a Pro user', async () => {
@@ -111,30 +128,41 @@ describe('a purchase that was queued offline', () => {
 });
 
 describe('Pro without a connection', () => {
-  async function goOffline(dayCount, lastMode = 'dualRear') {
-    const app = await launchApp(
-      createFakeDevice({isPro: true, settings: {lastMode}}),
+  function launchAsPro(settings = {}) {
+    return launchApp(
+      createFakeDevice({
+        isPro: true,
+        settings: {lastMode: 'dualRear', ...settings},
+      }),
     );
+  }
+
+  async function disconnectAfterDays({network}, dayCount) {
     jest.setSystemTime(Date.now() + dayCount * DAY_MS);
-    await runAction(() => app.network.emitConnection(false));
+    await runAction(() => network.emitConnection(false));
+  }
+
+  async function launchOffline(dayCount, settings = {}) {
+    const app = await launchAsPro(settings);
+    await disconnectAfterDays(app, dayCount);
     return app;
   }
 
   test('warns from day 5', async () => {
-    await goOffline(5);
+    await launchOffline(5);
     expect(
       screen.getByText('Connect within 2 days to keep Pro.'),
     ).toBeOnTheScreen();
   });
 
   test('has a warning that can be hidden', async () => {
-    await goOffline(5);
+    await launchOffline(5);
     await pressControl('Hide');
     expect(screen.queryByText('Pro needs a connection')).toBeNull();
   });
 
   test('asks after day 7, before a watermarked take starts', async () => {
-    await goOffline(8);
+    await launchOffline(8);
     await pressControl('Record');
     expect(
       screen.getByText('Both clips will carry a watermark.'),
@@ -143,8 +171,31 @@ describe('Pro without a connection', () => {
     expect(queryButton('Stop')).toBeNull();
   });
 
+  test('asks if Pro lapses during the countdown', async () => {
+    const app = await launchAsPro({countdownSec: 3});
+    await pressControl('Record');
+    await disconnectAfterDays(app, 8);
+    for (let second = 0; second < 3; second += 1) {
+      await advanceTime(1000);
+    }
+    expect(queryButton('Record anyway')).toBeOnTheScreen();
+  });
+
+  test('hides the Recorder from TalkBack while it asks', async () => {
+    await launchOffline(8);
+    await pressControl('Record');
+    // A role query would pass with `accessibilityViewIsModal` alone, which Android ignores.
+    const [coveredView] = screen.UNSAFE_getAllByProps({
+      'aria-hidden': true,
+      collapsable: false,
+    });
+    expect(
+      within(coveredView).getByLabelText('Record', {hidden: true}),
+    ).toBeOnTheScreen();
+  });
+
   test('asks only once', async () => {
-    await goOffline(8);
+    await launchOffline(8);
     await pressControl('Record');
     await pressControl('Record anyway');
     await pressControl('Stop');
@@ -153,20 +204,20 @@ describe('Pro without a connection', () => {
   });
 
   test('does not ask before a take that needs no Pro feature', async () => {
-    await goOffline(8, 'single');
+    await launchOffline(8, {lastMode: 'single'});
     await pressControl('Record');
     expect(queryButton('Stop')).toBeOnTheScreen();
   });
 
   test('withdraws the question when the connection returns', async () => {
-    const {network} = await goOffline(8);
+    const {network} = await launchOffline(8);
     await pressControl('Record');
     await runAction(() => network.emitConnection(true));
     expect(queryButton('Record anyway')).toBeNull();
   });
 
-  test('offers Restore, and no second purchase, after day 7', async () => {
-    await goOffline(8);
+  test('offers Restore in place of Buy after day 7', async () => {
+    await launchOffline(8);
     await pressControl('Pro needs a connection');
     expect(queryButton('Restore Purchases')).toBeEnabled();
     expect(queryButton(/^Buy/)).toBeNull();

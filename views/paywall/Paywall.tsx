@@ -40,7 +40,11 @@ export function Paywall({feature}: ScreenParams['Paywall']): ReactElement {
 
   const offer = intl.formatMessage(featureMessages[feature ?? 'none']);
   return (
-    <View onAccessibilityEscape={closeScreen} style={styles.screen}>
+    <View
+      // Fabric would flatten this view and drop its escape handler.
+      collapsable={false}
+      onAccessibilityEscape={closeScreen}
+      style={styles.screen}>
       <IntroLayout
         title={intl.formatMessage(templates.title, {accent: renderAccent})}
         subtitle={isPro ? intl.formatMessage(messages.owned) : offer}

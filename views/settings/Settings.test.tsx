@@ -125,13 +125,25 @@ test('the time-lapse interval is explained in playback time', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Restore Purchases unlocks Pro and removes the watermark', async () => {
+test('Restore Purchases shows its result', async () => {
   const {billing} = await openSettings();
   billing.isOwned = true;
   await pressControl('Restore Purchases');
   expect(screen.getByText('Your purchase is restored.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: 'Remove'})).toBeNull();
 });
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with isPro %s the watermark row has %i Remove buttons',
+  async (isPro, buttonCount) => {
+    await openSettings({isPro});
+    expect(screen.queryAllByRole('button', {name: 'Remove'})).toHaveLength(
+      buttonCount,
+    );
+  },
+);
 
 test('the diagnostics switch is stored', async () => {
   const {getSettings} = await openSettings();
@@ -144,4 +156,10 @@ test('the diagnostics switch is off without an endpoint', async () => {
   expect(
     screen.getByRole('switch', {name: 'Share diagnostics'}),
   ).not.toBeChecked();
+});
+
+test('the screen keeps a native view for the VoiceOver escape gesture', async () => {
+  await openSettings();
+  const [view] = screen.root.findAll(({props}) => props.onAccessibilityEscape);
+  expect(view.props.collapsable).toBe(false);
 });

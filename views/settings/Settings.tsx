@@ -27,6 +27,8 @@ export function Settings(): ReactElement {
   }, [dispatch]);
   return (
     <View
+      // Fabric would flatten this view and drop its escape handler.
+      collapsable={false}
       onAccessibilityEscape={closeScreen}
       style={[styles.screen, {paddingTop: insets.top}]}>
       <View style={styles.header}>

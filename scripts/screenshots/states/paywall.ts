@@ -73,6 +73,11 @@ export const states: ScreenState[] = [
     'deviceFixture=iphonePro&billingOutcome=cancel',
     /Purchase cancelled/,
   ),
+  createResultState(
+    'restricted',
+    'deviceFixture=iphonePro&billingOutcome=restricted',
+    /Screen Time/,
+  ),
   {
     name: 'timed-out',
     query: 'deviceFixture=iphonePro&suspendedCalls=billing.purchase',
