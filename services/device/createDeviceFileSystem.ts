@@ -59,6 +59,7 @@ export function createDeviceFileSystem(): FileSystem {
     takesDirectory,
     lutsDirectory: `${fs.dirs.DocumentDir}/luts`,
     async getFreeBytes() {
+      // With the library's patch, this is the same figure that the recorder reads during a take.
       const space = await fs.df();
       return Number(space.free ?? space.internal_free);
     },
