@@ -1,4 +1,4 @@
-// The entry point of debug builds, selected by AppDelegate.swift and MainApplication.kt.
+// The entry point of debug builds, selected by ReactNativeDelegate.swift and MainApplication.kt.
 import '../app/polyfills';
 import {startApp} from '../app/startApp';
 import {createDeviceServices} from '../services/device/createDeviceServices';

@@ -43,6 +43,7 @@ function buildBundle(platform: string): Bundle {
     '-O',
     '-w',
     '-emit-binary',
+    // Moves the debug information out of the bytecode. Gradle passes it by default, and Xcode when SOURCEMAP_FILE is set.
     '-output-source-map',
     `-out=${bytecodePath}`,
     scriptPath,
@@ -64,7 +65,9 @@ function findProblems({sourcePaths, bytecodeBytes}: Bundle): string[] {
     problems.push('the source map does not list index.js');
   }
   if (bytecodeBytes > MAX_BYTECODE_BYTES) {
-    problems.push(`bytecodeBytes exceeds ${MAX_BYTECODE_BYTES}`);
+    problems.push(
+      `bytecodeBytes ${bytecodeBytes} exceeds ${MAX_BYTECODE_BYTES}`,
+    );
   }
   return problems;
 }

@@ -120,6 +120,18 @@ describe('the build', () => {
     ]);
   });
 
+  it('bundles a release from index.js', () => {
+    expect(readProjectFile('android/app/build.gradle')).toContain(
+      'entryFile = file("../../index.js")',
+    );
+  });
+
+  it("keeps the plugin's hermesc flags, which check:bundles uses", () => {
+    expect(readProjectFile('android/app/build.gradle')).not.toContain(
+      'hermesFlags',
+    );
+  });
+
   it('loads the dev entry point in debug builds only', () => {
     expect(readKotlinFile('MainApplication')).toContain(
       'if (BuildConfig.DEBUG) "dev/index" else "index"',

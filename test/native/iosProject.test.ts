@@ -79,6 +79,10 @@ describe('the Xcode project', () => {
     expect(getTargetSettings(configurationName).ENTRY_FILE).toBe(expectedEntry);
   });
 
+  it('moves the debug information out of the release bytecode, as check:bundles does', () => {
+    expect(getTargetSettings('Release').SOURCEMAP_FILE).toBeDefined();
+  });
+
   it.each(['Debug', 'Release'])('builds %s for iPhones on iOS 17', name => {
     expect(getTargetSettings(name)).toMatchObject({
       IPHONEOS_DEPLOYMENT_TARGET: '17.0',
@@ -146,10 +150,18 @@ describe('the privacy manifest', () => {
   });
 });
 
-it('sets up a handler for each permission in the Podfile', () => {
-  expect(readProjectFile('ios/Podfile')).toContain(
-    'setup_permissions(%w[Camera Microphone PhotoLibraryAddOnly])',
-  );
+describe('the Podfile', () => {
+  const podfile = readProjectFile('ios/Podfile');
+
+  it('sets up a handler for each permission', () => {
+    expect(podfile).toContain(
+      'setup_permissions(%w[Camera Microphone PhotoLibraryAddOnly])',
+    );
+  });
+
+  it('builds React Native from source, as react-native-navigation does', () => {
+    expect(podfile).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] = '0'");
+  });
 });
 
 it('has a 1024 pixel icon without alpha, as the App Store requires', () => {
