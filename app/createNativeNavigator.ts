@@ -67,9 +67,9 @@ export function createNativeNavigator(): NativeNavigator {
       {name: 'Home', params: {}},
       createComponentId('Home'),
     );
-    rootReady = Navigation.setRoot({
-      root: {stack: {id: STACK_ID, children: [home]}},
-    });
+    rootReady = waitForCommand(
+      Navigation.setRoot({root: {stack: {id: STACK_ID, children: [home]}}}),
+    );
     resolveFirstRoot(rootReady);
   }
 

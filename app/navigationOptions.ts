@@ -39,6 +39,10 @@ const fadingOverlayOptions: Options =
 export const presentationOptions: Record<Presentation, Options> = {
   stack: {},
   modal: {modalPresentationStyle: OptionsModalPresentationStyle.fullScreen},
+  immersive: {
+    modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+    statusBar: {visible: false},
+  },
   sheet: {
     ...fadingOverlayOptions,
     layout: {

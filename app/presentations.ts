@@ -1,13 +1,13 @@
 import type {ScreenName} from '../services/Navigator';
 
-/** A `sheet` is a transparent modal that draws its own scrim and panel. */
-export type Presentation = 'stack' | 'modal' | 'sheet';
+/** An `immersive` modal hides the status bar. A `sheet` is a transparent modal that draws its own scrim and panel. */
+export type Presentation = 'stack' | 'modal' | 'immersive' | 'sheet';
 
 export const presentations: Record<ScreenName, Presentation> = {
   Home: 'stack',
   Settings: 'stack',
   Paywall: 'modal',
-  Player: 'modal',
+  Player: 'immersive',
   LatestTake: 'sheet',
   UnsavedTakes: 'sheet',
   Recovery: 'sheet',

@@ -24,6 +24,7 @@ jest.mock('react-native-safe-area-context', () => ({
 const SETTINGS = {name: 'Settings', params: {}};
 const PAYWALL = {name: 'Paywall', params: {feature: null}};
 const LATEST_TAKE = {name: 'LatestTake', params: {takeId: null}};
+const PLAYER = {name: 'Player', params: {takeId: 'a', orientation: 'portrait'}};
 
 let store;
 let emitAppLaunched;
@@ -85,6 +86,14 @@ it('shows a sheet on a transparent background', async () => {
   expect(getLastComponent(showModal).options).toMatchObject({
     modalPresentationStyle: 'overFullScreen',
     layout: {componentBackgroundColor: 'transparent'},
+  });
+});
+
+it('hides the status bar over the Player', async () => {
+  await launchApp();
+  await dispatchAction(openScreen(PLAYER));
+  expect(getLastComponent(showModal).options.statusBar).toEqual({
+    visible: false,
   });
 });
 
@@ -176,4 +185,15 @@ it('reopens a screen that was requested while no activity existed', async () => 
   await advanceTime(5000);
   expect(getScreenNames()).toEqual(['Paywall']);
   expect(queryRecordButton()).toBeNull();
+});
+
+it('opens screens after an activity was destroyed before its root was set', async () => {
+  await launchApp();
+  jest.spyOn(Navigation, 'setRoot').mockReturnValueOnce(new Promise(() => {}));
+  await runAction(emitAppLaunched);
+  await dispatchAction(openScreen(SETTINGS));
+  await runAction(emitAppLaunched);
+  await dispatchAction(openScreen(PAYWALL));
+  await advanceTime(5000);
+  expect(getLastComponent(showModal).name).toBe('Paywall');
 });
