@@ -34,6 +34,10 @@ it('reports the position in milliseconds', () => {
   expect(onProgress).toHaveBeenCalledWith(1250);
 });
 
+it('asks for the position ten times a second', () => {
+  expect(renderPlayer().progressUpdateInterval).toBe(100);
+});
+
 it('seeks in seconds', () => {
   const ref = createRef();
   renderPlayer({ref});

@@ -15,6 +15,10 @@ beforeEach(() => {
 });
 
 describe('on iOS', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
   it.each([
     ['denied', 'notRequested'],
     ['blocked', 'denied'],
@@ -80,6 +84,14 @@ describe('on Android', () => {
     expect(await createDevicePermissions(storage).getStatus('camera')).toBe(
       'granted',
     );
+  });
+
+  it('forgets a refusal once access has been granted', async () => {
+    const permissions = createDevicePermissions(storage);
+    await refuseCamera();
+    jest.mocked(check).mockResolvedValueOnce('granted');
+    await permissions.getStatus('camera');
+    expect(await permissions.getStatus('camera')).toBe('notRequested');
   });
 
   it.each(['getStatus', 'requestAccess'])(

@@ -53,10 +53,12 @@ function createAndroidPermissions(storage: KeyValueStorage): Permissions {
         return 'granted';
       }
       const status = STATUSES[await check(permissions[name])];
-      const wasRefused =
-        status === 'notRequested' &&
-        (await storage.getItem(getRefusalKey(name))) !== null;
-      return wasRefused ? 'denied' : status;
+      const wasRefused = (await storage.getItem(getRefusalKey(name))) !== null;
+      if (wasRefused && status === 'granted') {
+        // The system can prompt again once this grant expires.
+        await storage.removeItem(getRefusalKey(name));
+      }
+      return wasRefused && status === 'notRequested' ? 'denied' : status;
     },
     async requestAccess(name) {
       if (name === 'photos') {

@@ -39,6 +39,7 @@ describe('saveVideo', () => {
 
 describe('openGallery', () => {
   it('opens Photos on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
     await devicePhotoLibrary.openGallery('ph://A1/L0/1');
     expect(Linking.openURL).toHaveBeenLastCalledWith('photos-redirect://');
   });
