@@ -37,6 +37,14 @@ function selectRunningSession(state: RootState): Session | null {
   return selectSessionStatus(state) === 'running' ? selectSession(state) : null;
 }
 
+/** Checked before each call, because the recorder would queue it and apply it to the next session. */
+function selectIsSuperseded(
+  state: RootState,
+  applied: AppliedControls,
+): boolean {
+  return applied.session !== selectRunningSession(state);
+}
+
 function selectCameraIds(state: RootState): string | undefined {
   return selectCurrentCandidate(state)
     ?.streams.map(({camera}) => camera.id)
@@ -47,9 +55,12 @@ function sendControls(
   applied: AppliedControls,
   controlsByStream: CameraControls[],
 ): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, {recorder}) => {
+  return async (_dispatch, getState, {recorder}) => {
     for (const [streamIndex, controls] of controlsByStream.entries()) {
-      if (!shallowEqual(controls, applied.controlsByStream[streamIndex])) {
+      if (
+        !selectIsSuperseded(getState(), applied) &&
+        !shallowEqual(controls, applied.controlsByStream[streamIndex])
+      ) {
         await recorder.setCameraControls(streamIndex, controls);
         applied.controlsByStream[streamIndex] = controls;
       }
@@ -74,6 +85,9 @@ function sendFocusAndControls(
           })),
         ),
       );
+      if (selectIsSuperseded(getState(), applied)) {
+        return;
+      }
       await recorder.setFocusPoint(focusTarget.streamIndex, focusTarget.point);
       applied.focusTarget = focusTarget;
     }
@@ -88,7 +102,7 @@ function sendTorch(applied: AppliedControls): AppThunk<Promise<void>> {
     if (
       streamIndex < 0 ||
       isTorchOn === applied.isTorchOn ||
-      applied.session !== selectRunningSession(getState())
+      selectIsSuperseded(getState(), applied)
     ) {
       return;
     }
