@@ -95,6 +95,14 @@ export const toastMessages: MessageMap<ToastCode> = defineMessages({
     defaultMessage: 'The LUT was still loading, so this take is in log.',
   },
   'takes/saved': {id: 'toast.saved', defaultMessage: 'Saved to Photos.'},
+  'takes/clipUnreadable': {
+    id: 'toast.clipUnreadable',
+    defaultMessage: 'One clip of that take is damaged. The other is safe.',
+  },
+  'takes/filesMissing': {
+    id: 'toast.filesMissing',
+    defaultMessage: 'An unsaved take is no longer on this phone.',
+  },
   'takes/shareFailed': {
     id: 'toast.shareFailed',
     defaultMessage: 'Sharing did not work. Try again.',

@@ -10,6 +10,8 @@ export type ToastCode =
   | 'camera/torchBackOnly'
   | 'takes/saved'
   | 'takes/shareFailed'
+  | 'takes/filesMissing'
+  | 'takes/clipUnreadable'
   | 'lut/missing'
   | 'lut/loadFailed'
   | 'lut/pickerFailed'

@@ -63,3 +63,9 @@ export async function launchStore(
   };
   return app;
 }
+
+export async function launchStoreWithTake({photos = 'granted'} = {}) {
+  const app = await launchStore();
+  app.permissions.statuses.photos = photos;
+  return {app, takeId: await app.recordTake()};
+}

@@ -1,7 +1,12 @@
 import type {FinalizedClip, MovieInfo} from 'bothways-recorder';
 import {getOutputSize} from '../format/geometry';
 import {FRAME_RATES, type EffectiveFormat} from '../format/types';
-import {getFileName, getPartialName, getThumbnailName} from './takePaths';
+import {
+  getContainer,
+  getFileName,
+  getPartialName,
+  getThumbnailName,
+} from './takePaths';
 import {getUsableClips, MISSING_ENTRY_CODE} from './takeQueries';
 import type {Clip, Take} from './types';
 
@@ -83,7 +88,7 @@ export function applyFinalization(
     effectiveFormat: {
       ...format,
       codec: longestMovie.codec,
-      container: longestMovie.path.endsWith('.mp4') ? 'mp4' : 'mov',
+      container: getContainer(longestMovie.path),
     },
     clips: clips.map(clip => ({...clip, fps, bitrateBps})),
   };

@@ -34,6 +34,12 @@ test('times from a wrong clock are limited', () => {
   ]);
 });
 
+test('a take from a wrong clock does not stay newer than the next takes', () => {
+  const take = createTakeFixture({createdAt: '2099-01-01T00:00:00.000Z'});
+  const {createdAt} = reconcileState(take, FIXTURE_TIME_MS);
+  expect(Date.parse(createdAt)).toBe(FIXTURE_TIME_MS);
+});
+
 test.each([
   [{fileState: 'ready', photoAssetId: 'a'}, [], 'deleted'],
   [{fileState: 'ready', photoAssetId: null}, [], 'partial'],

@@ -33,17 +33,20 @@ export function reconcileFiles(take: Take, fileNames: readonly string[]): Take {
   };
 }
 
-/** A time that was stored under a wrong clock must not keep files indefinitely. */
-function limitTime(time: string | null, maxMs: number): string | null {
-  return time && new Date(Math.min(Date.parse(time), maxMs)).toISOString();
+/** A time that was stored under a wrong clock must neither keep files nor outrank newer takes indefinitely. */
+function limitTime(time: string, maxMs: number): string {
+  return new Date(Math.min(Date.parse(time), maxMs)).toISOString();
 }
 
 /** Corrects a take that an earlier process stored. */
 export function reconcileState(storedTake: Take, nowMs: number): Take {
+  const {createdAt, retainUntil, deleteAfter} = storedTake;
   const take = {
     ...storedTake,
-    retainUntil: limitTime(storedTake.retainUntil, nowMs + SHARE_RETENTION_MS),
-    deleteAfter: limitTime(storedTake.deleteAfter, nowMs),
+    createdAt: limitTime(createdAt, nowMs),
+    retainUntil:
+      retainUntil && limitTime(retainUntil, nowMs + SHARE_RETENTION_MS),
+    deleteAfter: deleteAfter && limitTime(deleteAfter, nowMs),
   };
   if (take.state === 'recording' || take.state === 'paused') {
     return endRecording(take, getInterruptionCode('crash'), null);

@@ -11,8 +11,12 @@ export function retainForShare(take: Take, nowMs: number): Take {
   };
 }
 
-export function getRetentionEndMs({retainUntil}: Take): number {
+function getRetentionEndMs({retainUntil}: Take): number {
   return retainUntil === null ? 0 : Date.parse(retainUntil);
+}
+
+export function isRetained(take: Take, nowMs: number): boolean {
+  return getRetentionEndMs(take) > nowMs;
 }
 
 /** Infinity unless the take is marked for deletion. */
@@ -35,7 +39,7 @@ export function findReplacedTakes(takes: readonly Take[]): Take[] {
 
 /** Local files that have a copy in Photos and that no recent share needs. */
 export function getRedundantClips(take: Take, nowMs: number): Clip[] {
-  return getRetentionEndMs(take) > nowMs
+  return isRetained(take, nowMs)
     ? []
     : take.clips.filter(
         clip => hasLocalFile(clip) && clip.photoAssetId !== null,

@@ -4,15 +4,16 @@ import {
   MIN_FREE_BYTES_TO_START,
 } from '../format/storageEstimate';
 import type {RecordingPlan} from '../format/types';
-import {sumSizeBytes} from './takeQueries';
-import type {Clip} from './types';
+import {isRetained} from './retention';
+import {getMaxSizeBytes, getUnsavedClips, sumSizeBytes} from './takeQueries';
+import type {Take} from './types';
 
 export type StorageLevel = 'normal' | 'low' | 'full';
 
 const LOW_FREE_BYTES = 1_000_000_000;
 const LOW_MINUTES_LEFT = 3;
-/** The margin that an export needs beyond the size of its input. */
-const EXPORT_HEADROOM_BYTES = 50_000_000;
+/** An export needs this margin, and so does the index write that records a save. */
+const COPY_HEADROOM_BYTES = 50_000_000;
 const MIN_BYTES_TO_FREE = 1_000_000;
 
 /** `full` means that no take can start, so it never applies to a running one. */
@@ -31,25 +32,35 @@ export function getStorageLevel(
   return isStopNear || freeBytes < LOW_FREE_BYTES ? 'low' : 'normal';
 }
 
-/** The free space in which `clips` can be copied without stopping a running take. */
+/** The free space in which a file of `sizeBytes` can be copied without filling the disk or stopping a running take. */
 export function getRequiredBytes(
-  clips: readonly Clip[],
+  sizeBytes: number,
   isTakeActive: boolean,
 ): number {
-  const needsExport = clips.some(({fileState}) => fileState === 'partial');
-  return (
-    sumSizeBytes(clips) +
-    (needsExport ? EXPORT_HEADROOM_BYTES : 0) +
-    (isTakeActive ? MIN_FREE_BYTES_TO_CONTINUE : 0)
-  );
+  const reservedBytes = isTakeActive ? MIN_FREE_BYTES_TO_CONTINUE : 0;
+  return sizeBytes + COPY_HEADROOM_BYTES + reservedBytes;
 }
 
-/** 0 only if `clips` is empty, so that a deferred save always names an amount. */
+/**
+ * Each saved clip gives up its local file to the next one, so only the largest counts,
+ * plus the clips that a share keeps. 0 only if there is nothing to save.
+ */
 export function getBytesToFree(
-  clips: readonly Clip[],
+  takes: readonly Take[],
   freeBytes: number,
   isTakeActive: boolean,
+  nowMs: number,
 ): number {
-  const missingBytes = getRequiredBytes(clips, isTakeActive) - freeBytes;
-  return clips.length === 0 ? 0 : Math.max(missingBytes, MIN_BYTES_TO_FREE);
+  const clips = takes.flatMap(getUnsavedClips);
+  if (clips.length === 0) {
+    return 0;
+  }
+  const retainedClips = takes
+    .filter(take => isRetained(take, nowMs))
+    .flatMap(getUnsavedClips);
+  const peakBytes =
+    sumSizeBytes(retainedClips) +
+    getMaxSizeBytes(clips.filter(clip => !retainedClips.includes(clip)));
+  const missingBytes = getRequiredBytes(peakBytes, isTakeActive) - freeBytes;
+  return Math.max(missingBytes, MIN_BYTES_TO_FREE);
 }

@@ -1,5 +1,6 @@
 import {createTakeFixture} from '../../test/fakes/createTakeFixture';
-import {getClipPath, getFinalizationPaths} from './takePaths';
+import {getClipPath, getContainers, getFinalizationPaths} from './takePaths';
+import {updateClip} from './transitions';
 
 const take = createTakeFixture();
 
@@ -10,8 +11,11 @@ test('a movie is named after the local time of its take', () => {
   });
 });
 
-test('an existing movie fixes the name of the other one', () => {
-  const fileNames = ['portrait.jpg', 'Bothways_20270110_094205_Portrait.mp4'];
+test.each([
+  'Bothways_20270110_094205_Portrait.mp4',
+  'Bothways_20270110_094205_Portrait.exporting.mov',
+])('the file %s fixes the name of a movie', fileName => {
+  const fileNames = ['portrait.jpg', fileName];
   expect(
     getFinalizationPaths('/takes', take, 'landscape', fileNames).outputPath,
   ).toBe('/takes/take-1/Bothways_20270110_094205_Landscape.mov');
@@ -23,3 +27,8 @@ test.each(['partial', 'deleted', 'unreadable'])(
     expect(getClipPath('/takes', {...take.clips[0], fileState})).toBeNull();
   },
 );
+
+test('clips in different containers report both', () => {
+  const mixedTake = updateClip(take, 'portrait', {localUri: 'take-1/a.mp4'});
+  expect(getContainers(mixedTake)).toEqual(['mp4', 'mov']);
+});

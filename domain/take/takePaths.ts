@@ -1,13 +1,12 @@
-import type {ClipPaths} from 'bothways-recorder';
+import type {ClipPaths, Container} from 'bothways-recorder';
 import type {ClipOrientation} from '../format/types';
-import {hasLocalFile} from './takeQueries';
+import {getUsableClips, hasLocalFile} from './takeQueries';
 import type {Clip, Take} from './types';
 
 /** One visible path segment, so that a path built from it stays inside its directory. */
 export const FILE_NAME_PATTERN = /^[^./][^/]*$/;
 
-const MOVIE_NAME_PATTERN =
-  /^(Bothways_\d{8}_\d{6})_(?:Portrait|Landscape)\.(?:mov|mp4)$/;
+const NAME_PREFIX_PATTERN = /^Bothways_\d{8}_\d{6}/;
 
 const NAME_SUFFIXES: Record<ClipOrientation, string> = {
   portrait: 'Portrait',
@@ -16,6 +15,20 @@ const NAME_SUFFIXES: Record<ClipOrientation, string> = {
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function getContainer(moviePath: string): Container {
+  return moviePath.endsWith('.mp4') ? 'mp4' : 'mov';
+}
+
+/** Two if the export of one clip failed and left it in the container in which it was recorded. */
+export function getContainers(take: Take): Container[] {
+  const containers = getUsableClips(take).map(({fileState, localUri}) =>
+    fileState === 'partial'
+      ? take.effectiveFormat.container
+      : getContainer(localUri),
+  );
+  return [...new Set(containers)];
 }
 
 export function getPartialName(orientation: ClipOrientation): string {
@@ -68,8 +81,8 @@ function formatNamePrefix(createdAt: string): string {
 }
 
 /**
- * A movie in `fileNames` fixes the name prefix, so that a repeated finalization
- * finds its output after a change of time zone or the loss of the index.
+ * A movie or an unfinished export in `fileNames` fixes the name prefix, so that a repeated
+ * finalization finds it after a change of time zone or the loss of the index.
  */
 export function getFinalizationPaths(
   takesDirectory: string,
@@ -78,7 +91,7 @@ export function getFinalizationPaths(
   fileNames: readonly string[],
 ): ClipPaths {
   const prefix =
-    fileNames.map(name => MOVIE_NAME_PATTERN.exec(name)?.[1]).find(Boolean) ??
+    fileNames.map(name => NAME_PREFIX_PATTERN.exec(name)?.[0]).find(Boolean) ??
     formatNamePrefix(take.createdAt);
   const outputName = `${prefix}_${NAME_SUFFIXES[orientation]}.${take.effectiveFormat.container}`;
   return {

@@ -34,8 +34,12 @@ export function hasLocalFile(clip: Clip): boolean {
   return clip.fileState === 'ready';
 }
 
+export function getPartialClips(take: Take): Clip[] {
+  return take.clips.filter(clip => clip.fileState === 'partial');
+}
+
 export function hasPartialClip(take: Take): boolean {
-  return take.clips.some(clip => clip.fileState === 'partial');
+  return getPartialClips(take).length > 0;
 }
 
 export function getUsableClips(take: Take): Clip[] {
@@ -46,8 +50,12 @@ export function getUnsavedClips(take: Take): Clip[] {
   return getUsableClips(take).filter(clip => clip.photoAssetId === null);
 }
 
-export function sumSizeBytes(items: readonly {sizeBytes: number}[]): number {
-  return items.reduce((total, {sizeBytes}) => total + sizeBytes, 0);
+export function sumSizeBytes(clips: readonly Clip[]): number {
+  return clips.reduce((total, {sizeBytes}) => total + sizeBytes, 0);
+}
+
+export function getMaxSizeBytes(clips: readonly Clip[]): number {
+  return Math.max(0, ...clips.map(({sizeBytes}) => sizeBytes));
 }
 
 /** The size of the usable clips, or of the unreadable files if there is no usable clip. */

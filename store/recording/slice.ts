@@ -15,7 +15,6 @@ export type RecordingState = {
   startedAtMs: number | null;
   /** Playback duration, which excludes pauses. */
   durationMs: number;
-  droppedFrameCount: number;
 };
 
 const initialState: RecordingState = {
@@ -24,7 +23,6 @@ const initialState: RecordingState = {
   plan: null,
   startedAtMs: null,
   durationMs: 0,
-  droppedFrameCount: 0,
 };
 
 export const recordingSlice = createSlice({
@@ -49,7 +47,6 @@ export const recordingSlice = createSlice({
     recordingProgressed(state, {payload}: PayloadAction<RecordingProgress>) {
       if (state.startedAtMs !== null) {
         state.durationMs = payload.durationMs;
-        state.droppedFrameCount = payload.droppedFrameCount;
       }
     },
     takeEnded: () => initialState,
@@ -76,5 +73,3 @@ export const selectTakeStartedAtMs = (state: RootState): number | null =>
   state.recording.startedAtMs;
 export const selectRecordedDurationMs = (state: RootState): number =>
   state.recording.durationMs;
-export const selectDroppedFrameCount = (state: RootState): number =>
-  state.recording.droppedFrameCount;

@@ -150,6 +150,17 @@ describe('pause', () => {
     expect(app.select(selectRecordingStatus)).toBe('recording');
   });
 
+  test('is not undone by a state query that overtakes it', async () => {
+    const app = await launchStore();
+    await app.startTake();
+    const resumeCalls = suspendCalls(app.recorder, 'pause');
+    await app.run(pauseRecording());
+    await app.setForeground(true);
+    resumeCalls();
+    await settleStore();
+    expect(app.select(selectRecordingStatus)).toBe('paused');
+  });
+
   test('does not apply to a time-lapse', async () => {
     const app = await launchStore();
     await app.run(timelapseToggled(true));

@@ -17,7 +17,7 @@ import {
 } from '../camera/selectors';
 import {waitUntil} from '../listeners';
 import {selectIsForeground} from '../system';
-import {ensureFreeBytes} from '../takes/cleanup';
+import {ensureFreeBytes} from '../takes/freeSpace';
 import {waitForIndexWrite} from '../takes/indexPersistence';
 import {takeStored, updateTake} from '../takes/slice';
 import {toastShown, type ToastCode} from '../toast';
@@ -140,11 +140,11 @@ function changeRunningStatus(
       return;
     }
     dispatch(setRunningStatus({...take, status}));
-    try {
-      await (status === 'paused' ? recorder.pause() : recorder.resume());
-    } catch {
-      await dispatch(synchronizeRecording());
-    }
+    await Promise.allSettled([
+      status === 'paused' ? recorder.pause() : recorder.resume(),
+    ]);
+    // Needed after a success too: a query that overtakes the command restores the previous status.
+    await dispatch(synchronizeRecording());
   };
 }
 

@@ -2,40 +2,34 @@ import {createSelector} from '@reduxjs/toolkit';
 import {
   findReplacedTakes,
   getDeletionTimeMs,
-  getRedundantClips,
 } from '../../domain/take/retention';
 import {getTakeDirectory} from '../../domain/take/takePaths';
-import {markForDeletion, updateClip} from '../../domain/take/transitions';
-import type {Clip, Take} from '../../domain/take/types';
+import {markForDeletion} from '../../domain/take/transitions';
+import type {Take} from '../../domain/take/types';
 import {createRetryingTask} from '../../helpers/createRetryingTask';
 import type {Route} from '../../services/Navigator';
 import {watchSelector} from '../listeners';
 import {selectRoutes} from '../navigation';
-import {refreshFreeBytes} from '../storage';
-import type {AppThunk, RootState} from '../types';
+import type {AppThunk} from '../types';
 import {waitForIndexWrite} from './indexPersistence';
-import {selectIsSharing, selectTakeEntries, selectTakeJobs} from './selectors';
+import {
+  selectSharingTakeIds,
+  selectTakeEntries,
+  selectTakeJobs,
+} from './selectors';
 import {takeRemoved, updateTake} from './slice';
-
-function isPlaying(route: Route, takeId: string): boolean {
-  return route.name === 'Player' && route.params.takeId === takeId;
-}
 
 /** A sheet that opened without a take can show any take that arrives. */
 function isShowing(route: Route, takeId: string): boolean {
-  return route.name === 'LatestTake'
-    ? (route.params.takeId ?? takeId) === takeId
-    : isPlaying(route, takeId);
+  return (
+    (route.name === 'LatestTake' || route.name === 'Player') &&
+    (route.params.takeId ?? takeId) === takeId
+  );
 }
 
 /** The entries whose files no screen, share or job uses. */
 const selectUnusedTakes = createSelector(
-  [
-    selectTakeEntries,
-    selectTakeJobs,
-    selectRoutes,
-    (state: RootState) => state.takes.sharingTakeIds,
-  ],
+  [selectTakeEntries, selectTakeJobs, selectRoutes, selectSharingTakeIds],
   (entries, jobs, routes, sharingTakeIds) =>
     entries.filter(
       ({id}) =>
@@ -91,54 +85,5 @@ export function watchCleanup(onSpaceFreed: () => void): AppThunk {
       await Promise.all(deletions);
     });
     dispatch(watchSelector(selectUnusedTakes, requestCleanup));
-  };
-}
-
-function findRedundantClips(state: RootState): Clip[] {
-  return selectTakeEntries(state)
-    .filter(
-      ({id}) =>
-        !selectIsSharing(state, id) &&
-        !selectRoutes(state).some(route => isPlaying(route, id)),
-    )
-    .flatMap(take => getRedundantClips(take, Date.now()));
-}
-
-function deleteLocalClip(clip: Clip): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {fileSystem}) => {
-    const setFileState = (fileState: Clip['fileState']): void =>
-      dispatch(
-        updateTake(clip.takeId, take =>
-          updateClip(take, clip.orientation, {fileState}),
-        ),
-      );
-    // The state changes first, so that no share starts on a file that is being removed.
-    setFileState('deleted');
-    await fileSystem
-      .remove(`${fileSystem.takesDirectory}/${clip.localUri}`)
-      .catch(() => setFileState('ready'));
-  };
-}
-
-/**
- * Deletes local clips that are in Photos until `requiredBytes` are free, and resolves
- * with whether they are. Unknown free space counts as enough: the write itself then decides.
- */
-export function ensureFreeBytes(
-  requiredBytes: number,
-): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const attemptedClipIds = new Set<string>();
-    while (((await dispatch(refreshFreeBytes())) ?? Infinity) < requiredBytes) {
-      const clip = findRedundantClips(getState()).find(
-        ({id}) => !attemptedClipIds.has(id),
-      );
-      if (!clip) {
-        return false;
-      }
-      attemptedClipIds.add(clip.id);
-      await dispatch(deleteLocalClip(clip));
-    }
-    return true;
   };
 }

@@ -5,26 +5,29 @@ import {
 } from '../../domain/take/finalization';
 import {getRequiredBytes} from '../../domain/take/storageRules';
 import {
-  getClipPath,
   getFinalizationPaths,
   getTakeDirectory,
-  getTakeFilePath,
-  getThumbnailName,
 } from '../../domain/take/takePaths';
 import {
+  getMaxSizeBytes,
+  getPartialClips,
+  getUsableClips,
   hasPartialClip,
   MISSING_ENTRY_CODE,
 } from '../../domain/take/takeQueries';
-import {markForDeletion, updateClip} from '../../domain/take/transitions';
+import {markForDeletion} from '../../domain/take/transitions';
 import type {SaveErrorCode, Take} from '../../domain/take/types';
+import {waitUntil} from '../listeners';
 import {selectIsTakeActive} from '../recording/slice';
+import {selectIsForeground} from '../system';
 import {toastShown} from '../toast';
 import type {AppThunk} from '../types';
-import {ensureFreeBytes} from './cleanup';
+import {ensureFreeBytes} from './freeSpace';
 import {selectTakeById} from './selectors';
 import {updateTake} from './slice';
+import {createThumbnails} from './thumbnails';
 
-function removeEmptyTake({id, errorCode}: Take): AppThunk {
+function removeEmptyTake({id, errorCode, frameCount}: Take): AppThunk {
   return dispatch => {
     dispatch(
       updateTake(id, take =>
@@ -32,7 +35,18 @@ function removeEmptyTake({id, errorCode}: Take): AppThunk {
       ),
     );
     if (errorCode !== MISSING_ENTRY_CODE) {
-      dispatch(toastShown({code: 'recording/noFrames'}));
+      // A take that had frames has lost its files, as after a restore from a backup.
+      const code = frameCount ? 'takes/filesMissing' : 'recording/noFrames';
+      dispatch(toastShown({code}));
+    }
+  };
+}
+
+/** A take that the user stopped is saved without the Recovery screen, which would name its missing clip. */
+function reportUnreadableClip(take: Take): AppThunk {
+  return dispatch => {
+    if (take.errorCode === null && getUsableClips(take).length === 1) {
+      dispatch(toastShown({code: 'takes/clipUnreadable'}));
     }
   };
 }
@@ -62,35 +76,29 @@ function runFinalization(take: Take): AppThunk<Promise<boolean>> {
     const finalizedTake = selectTakeById(getState(), take.id);
     if (finalizedTake && hasNoFrames(finalizedTake, files)) {
       dispatch(removeEmptyTake(finalizedTake));
+    } else if (finalizedTake) {
+      dispatch(reportUnreadableClip(finalizedTake));
     }
     return results.some(({error}) => error?.code === 'storage/full');
   };
 }
 
-function createThumbnails(takeId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {fileSystem, recorder}) => {
-    const {takesDirectory} = fileSystem;
-    for (const clip of selectTakeById(getState(), takeId)?.clips ?? []) {
-      const clipPath = getClipPath(takesDirectory, clip);
-      if (clipPath === null || clip.hasThumbnail) {
-        continue;
-      }
-      const name = getThumbnailName(clip.orientation);
-      const hasThumbnail = await recorder
-        .createThumbnail(
-          clipPath,
-          getTakeFilePath(takesDirectory, takeId, name),
-        )
-        .then(
-          () => true,
-          () => false,
-        );
-      dispatch(
-        updateTake(takeId, take =>
-          updateClip(take, clip.orientation, {hasThumbnail}),
-        ),
-      );
+/** Resolves with the reason why a clip is still partial, or null. */
+function attemptFinalization(
+  takeId: string,
+): AppThunk<Promise<SaveErrorCode | null>> {
+  return async (dispatch, getState) => {
+    const findPartialTake = (): Take | null => {
+      const take = selectTakeById(getState(), takeId);
+      return take && hasPartialClip(take) ? take : null;
+    };
+    const take = findPartialTake();
+    const isStorageFull =
+      take && (await dispatch(runFinalization(take)).catch(() => false));
+    if (!findPartialTake()) {
+      return null;
     }
+    return isStorageFull ? 'storage/full' : 'clip/exportFailed';
   };
 }
 
@@ -102,29 +110,22 @@ export function finalizeClips(
   takeId: string,
 ): AppThunk<Promise<SaveErrorCode | null>> {
   return async (dispatch, getState) => {
-    const findPartialTake = (): Take | null => {
-      const take = selectTakeById(getState(), takeId);
-      return take && hasPartialClip(take) ? take : null;
-    };
-    const attemptFinalization = async (): Promise<boolean> => {
-      const take = findPartialTake();
-      return take ? dispatch(runFinalization(take)).catch(() => false) : false;
-    };
-
-    let isStorageFull = await attemptFinalization();
-    if (isStorageFull) {
+    let errorCode = await dispatch(attemptFinalization(takeId));
+    const take = selectTakeById(getState(), takeId);
+    if (take && errorCode === 'storage/full') {
       const requiredBytes = getRequiredBytes(
-        findPartialTake()?.clips.filter(clip => clip.fileState === 'partial') ??
-          [],
+        getMaxSizeBytes(getPartialClips(take)),
         selectIsTakeActive(getState()),
       );
       await dispatch(ensureFreeBytes(requiredBytes));
-      isStorageFull = await attemptFinalization();
+    } else if (errorCode !== null) {
+      // iOS aborts an export when it suspends the app.
+      await dispatch(waitUntil(selectIsForeground));
+    }
+    if (errorCode !== null) {
+      errorCode = await dispatch(attemptFinalization(takeId));
     }
     await dispatch(createThumbnails(takeId));
-    if (!findPartialTake()) {
-      return null;
-    }
-    return isStorageFull ? 'storage/full' : 'clip/exportFailed';
+    return errorCode;
   };
 }

@@ -12,23 +12,37 @@ import {indexWriteSettled} from './slice';
 /** Resolves with the unvalidated entries that earlier launches stored. */
 export type IndexReader = () => Promise<unknown[]>;
 
-/** Reads the index once. A failed read rejects, and the next call reads again. */
+/** Reads that keep failing this often and for this long mean a damaged index, not a transient fault. */
+const MAX_READ_FAILURE_COUNT = 4;
+export const READ_TIMEOUT_MS = 30_000;
+
+/**
+ * Reads the index once. A failed read rejects, and the next call reads again. An index that
+ * stays unreadable counts as empty, so that the takes are recovered from their directories.
+ */
 export function createIndexReader(storage: KeyValueStorage): IndexReader {
+  const deadlineMs = Date.now() + READ_TIMEOUT_MS;
+  let failureCount = 0;
   let pendingEntries: Promise<unknown[]> | null = null;
+  const handleFailure = (error: unknown): unknown[] => {
+    failureCount += 1;
+    if (failureCount >= MAX_READ_FAILURE_COUNT && Date.now() >= deadlineMs) {
+      return [];
+    }
+    pendingEntries = null;
+    throw error;
+  };
   return () =>
     (pendingEntries ??= storage
       .getItem(TAKE_INDEX_KEY)
-      .then(parseTakeIndex, (error: unknown) => {
-        pendingEntries = null;
-        throw error;
-      }));
+      .then(parseTakeIndex, handleFailure));
 }
 
 function writeIndex(readIndex: IndexReader): AppThunk<Promise<void>> {
   return async (dispatch, getState, {keyValueStorage}) => {
     let {revision} = getState().takes;
     try {
-      // Nothing is written until a read has succeeded, because the write would drop the stored entries.
+      // Nothing is written before the index is read, because the write would drop the stored entries.
       const storedEntries = await readIndex();
       const {takes} = getState();
       revision = takes.revision;

@@ -9,13 +9,14 @@ import {
 } from '../../test/fakes/serviceFaults';
 import {launchStore, settleStore} from '../../test/launchStore';
 import {selectRecordingStatus} from '../recording/slice';
+import {READ_TIMEOUT_MS} from './indexPersistence';
 import {
   selectLatestTake,
   selectRecoveryTakes,
   selectTakes,
   selectUnsavedTakes,
 } from './selectors';
-import {saveRecoveredTake} from './thunks';
+import {saveTake} from './thunks';
 
 async function createDeviceWithTakes(takeCount, photos = 'denied') {
   const device = createFakeDevice({permissions: {photos}});
@@ -55,7 +56,7 @@ test.each([
   device.keyValueStorage.items.set(TAKE_INDEX_KEY, text);
   const app = await launchStore(device);
   expect(app.getScreenNames()).toEqual(['Recovery']);
-  await app.run(saveRecoveredTake('stored-0'));
+  await app.run(saveTake('stored-0'));
   expect(app.photoLibrary.assets).toHaveLength(2);
 });
 
@@ -77,10 +78,21 @@ test('an empty directory is removed without a notice', async () => {
   expect(app.getToastCode()).toBeUndefined();
 });
 
-test('an unsaved take whose files a backup did not restore is removed', async () => {
-  const device = await createDeviceWithTakes(1);
-  await device.fileSystem.remove(device.fileSystem.takesDirectory);
-  expect((await launchStore(device)).getStoredTakes()).toEqual([]);
+describe('an unsaved take whose files a backup did not restore', () => {
+  async function launchWithoutFiles() {
+    const device = await createDeviceWithTakes(1);
+    await device.fileSystem.remove(device.fileSystem.takesDirectory);
+    return launchStore(device);
+  }
+
+  test('is removed', async () => {
+    expect((await launchWithoutFiles()).getStoredTakes()).toEqual([]);
+  });
+
+  test('is reported as missing, not as empty', async () => {
+    const app = await launchWithoutFiles();
+    expect(app.getToastCode()).toBe('takes/filesMissing');
+  });
 });
 
 test('a saved take whose files are gone stays Latest Take', async () => {
@@ -113,6 +125,12 @@ describe('while the index cannot be read', () => {
   test('it is not overwritten', async () => {
     const {app} = await recordTakeDuringFault();
     expect(app.getStoredTakes()).toMatchObject([{id: 'stored-0'}]);
+  });
+
+  test('its takes are offered for recovery after the timeout', async () => {
+    const {app} = await recordTakeDuringFault();
+    await settleStore(READ_TIMEOUT_MS + RETRY_DELAY_MS);
+    expect(app.select(selectRecoveryTakes)).toMatchObject([{id: 'stored-0'}]);
   });
 
   test('new takes are merged once a read succeeds', async () => {

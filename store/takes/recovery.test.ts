@@ -1,12 +1,17 @@
 import {getRecoveryCause} from '../../domain/take/takeQueries';
 import {createFakeDevice} from '../../test/fakes/createFakeDevice';
-import {setFreeBytes, suspendCalls} from '../../test/fakes/serviceFaults';
+import {
+  rejectCalls,
+  setFreeBytes,
+  suspendCalls,
+} from '../../test/fakes/serviceFaults';
 import {launchStore, settleStore} from '../../test/launchStore';
 import {screenClosed} from '../navigation';
 import {selectRecordingStatus} from '../recording/slice';
 import {startRecording, stopRecording} from '../recording/thunks';
 import {selectLatestTake, selectRecoveryTakes} from './selectors';
-import {discardTake, saveRecoveredTake} from './thunks';
+import {shareClips} from './sharing';
+import {discardTake, saveTake} from './thunks';
 
 const getCauses = app => app.select(selectRecoveryTakes).map(getRecoveryCause);
 
@@ -105,6 +110,32 @@ describe('the Recovery screen', () => {
     expect(app.getScreenNames()).toEqual(['Recovery']);
   });
 
+  test('waits for an open share sheet', async () => {
+    const app = await launchStore();
+    const closeShareSheet = suspendCalls(app.shareSheet, 'shareFiles');
+    await app.run(shareClips(await app.recordTake()));
+    await interruptTake(app);
+    expect(app.getScreenNames()).toEqual([]);
+    closeShareSheet();
+    await settleStore();
+    expect(app.getScreenNames()).toEqual(['Recovery']);
+  });
+
+  test('gets the thumbnails that failed in the background', async () => {
+    const app = await launchStore();
+    const takeId = await app.startTake();
+    const endFault = rejectCalls(app.recorder, 'createThumbnail');
+    await app.setForeground(false);
+    app.recorder.interrupt('background');
+    await settleStore();
+    endFault();
+    await app.setForeground(true);
+    expect(app.getTake(takeId).clips).toMatchObject([
+      {hasThumbnail: true},
+      {hasThumbnail: true},
+    ]);
+  });
+
   test('stays closed until the next launch', async () => {
     const app = await launchStore();
     await interruptTake(app);
@@ -132,7 +163,7 @@ describe('after a kill during a take', () => {
     [1, 1],
   ])('with %d damaged clips, %d are saved', async (damagedCount, expected) => {
     const {app, takeId} = await relaunchDuringTake(damagedCount);
-    expect(await app.store.dispatch(saveRecoveredTake(takeId))).toBe('saved');
+    await app.run(saveTake(takeId));
     expect(app.photoLibrary.assets).toHaveLength(expected);
   });
 

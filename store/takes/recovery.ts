@@ -8,7 +8,11 @@ import {selectIsTakeActive} from '../recording/slice';
 import {selectIsForeground} from '../system';
 import type {AppThunk, RootState} from '../types';
 import {queueJobs} from './jobs';
-import {selectRecoveryTakes, selectTakeJobs} from './selectors';
+import {
+  selectRecoveryTakes,
+  selectSharingTakeIds,
+  selectTakeJobs,
+} from './selectors';
 import {recoveryDueChanged} from './slice';
 
 const selectUnansweredTakes = createSelector(
@@ -16,11 +20,15 @@ const selectUnansweredTakes = createSelector(
   (takes, jobs) => takes.filter(({id}) => !jobs[id]),
 );
 
-/** Waits for all finalizations, so that several takes bring up the screen once. */
+/**
+ * Waits for all finalizations, so that several takes bring up the screen once, and
+ * for the share sheet, because iOS dismisses a modal with the one that presents it.
+ */
 function selectCanOpenRecovery(state: RootState): boolean {
   return (
     state.takes.isRecoveryDue &&
     !Object.values(selectTakeJobs(state)).includes('finalize') &&
+    selectSharingTakeIds(state).length === 0 &&
     selectIsForeground(state) &&
     !selectIsTakeActive(state)
   );

@@ -8,40 +8,13 @@ import {getClipPath} from '../../domain/take/takePaths';
 import {getClip} from '../../domain/take/takeQueries';
 import {updateClip} from '../../domain/take/transitions';
 import type {SaveErrorCode} from '../../domain/take/types';
-import type {PermissionStatus} from '../../services/Permissions';
-import {
-  refreshPermissions,
-  requestPermission,
-  selectPermissionStatuses,
-} from '../permissions';
 import {selectIsTakeActive} from '../recording/slice';
-import {selectIsForeground} from '../system';
 import type {AppThunk} from '../types';
-import {ensureFreeBytes} from './cleanup';
+import {ensureFreeBytes} from './freeSpace';
 import {waitForIndexWrite} from './indexPersistence';
+import {ensurePhotoAccess} from './photoAccess';
 import {selectTakeById} from './selectors';
 import {updateTake} from './slice';
-
-/** Resolves with the last known status if the query fails. */
-export function refreshPhotoStatus(): AppThunk<Promise<PermissionStatus>> {
-  return async (dispatch, getState) => {
-    await Promise.allSettled([dispatch(refreshPermissions())]);
-    return selectPermissionStatuses(getState()).photos;
-  };
-}
-
-/** Prompts if access was never requested, but not over a running take or from the background. */
-function ensurePhotoAccess(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const status = await dispatch(refreshPhotoStatus());
-    const canPrompt =
-      selectIsForeground(getState()) && !selectIsTakeActive(getState());
-    if (status === 'notRequested' && canPrompt) {
-      return (await dispatch(requestPermission('photos'))) === 'granted';
-    }
-    return status === 'granted';
-  };
-}
 
 function saveClip(
   takeId: string,
@@ -58,7 +31,7 @@ function saveClip(
       return 'photos/denied';
     }
     const isTakeActive = selectIsTakeActive(getState());
-    const requiredBytes = getRequiredBytes([clip], isTakeActive);
+    const requiredBytes = getRequiredBytes(clip.sizeBytes, isTakeActive);
     if (!(await dispatch(ensureFreeBytes(requiredBytes)))) {
       return 'storage/full';
     }

@@ -2,7 +2,6 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getBytesToFree} from '../../domain/take/storageRules';
 import {
   findLatestTake,
-  getUnsavedClips,
   isAwaitingRecovery,
   sortNewestFirst,
 } from '../../domain/take/takeQueries';
@@ -30,8 +29,10 @@ export const selectTakeJobs = (state: RootState): TakesState['jobs'] =>
   state.takes.jobs;
 export const selectAreTakesLoaded = (state: RootState): boolean =>
   state.takes.isLoaded;
+export const selectSharingTakeIds = (state: RootState): string[] =>
+  state.takes.sharingTakeIds;
 export const selectIsSharing = (state: RootState, takeId: string): boolean =>
-  state.takes.sharingTakeIds.includes(takeId);
+  selectSharingTakeIds(state).includes(takeId);
 
 /** Newest first, without the takes that await deletion. */
 export const selectTakes = createSelector([selectTakeEntries], entries =>
@@ -68,6 +69,11 @@ export const selectTakesNotInPhotos = createSelector([selectTakes], takes =>
   takes.filter(
     take => take.state === 'savedLocalOnly' || isAwaitingRecovery(take),
   ),
+);
+
+export const selectSavableTakes = createSelector(
+  [selectTakesNotInPhotos],
+  takes => takes.filter(({state}) => state !== 'failed'),
 );
 
 function getSaveStatus(take: Take, jobs: TakesState['jobs']): SaveStatus {
@@ -110,11 +116,10 @@ export const selectUnsavedStatus = createSelector(
 
 function selectBytesToFreeFor(state: RootState, takes: Take[]): number {
   return getBytesToFree(
-    takes
-      .filter(({errorCode}) => errorCode === 'storage/full')
-      .flatMap(getUnsavedClips),
+    takes.filter(({errorCode}) => errorCode === 'storage/full'),
     selectFreeBytes(state) ?? 0,
     selectIsTakeActive(state),
+    Date.now(),
   );
 }
 

@@ -6,12 +6,14 @@ import {refreshFreeBytes} from '../storage';
 import {appForegrounded} from '../system';
 import type {AppThunk} from '../types';
 import {watchCleanup} from './cleanup';
+import {watchFreeSpace} from './freeSpace';
 import {createIndexReader, watchIndex} from './indexPersistence';
 import {queueJobs, watchJobs} from './jobs';
 import {adoptUnindexedDirectories, loadTakes} from './reconcile';
 import {watchRecovery} from './recovery';
 import {selectAreTakesLoaded, selectUnsavedTakes} from './selectors';
 import {recoveryDueChanged} from './slice';
+import {watchThumbnails} from './thumbnails';
 
 /** Repeats the saves that wait for access or space. Other failures are repeated only if `includesFailures` is set. */
 function resumeSaves({includesFailures = false} = {}): AppThunk {
@@ -36,6 +38,8 @@ export function watchTakes(): AppThunk {
     dispatch(watchIndex(readIndex));
     dispatch(watchJobs());
     dispatch(watchCleanup(resumeDeferredSaves));
+    dispatch(watchFreeSpace());
+    dispatch(watchThumbnails());
     dispatch(watchRecovery());
     dispatch(
       watchSelector(

@@ -32,6 +32,16 @@ export function suspendCalls(service, name, isAffected = (..._args) => true) {
   return resumeCalls;
 }
 
+/** Makes finalization report `code` for every clip. Returns the function that ends this. */
+export function failFinalization(recorder, code) {
+  const {finalizeTake} = recorder;
+  recorder.finalizeTake = async clips =>
+    clips.map(() => ({movie: null, error: {code}}));
+  return () => {
+    recorder.finalizeTake = finalizeTake;
+  };
+}
+
 export function setFreeBytes(fileSystem, freeBytes) {
   fileSystem.capacityBytes += freeBytes - fileSystem.countFreeBytes();
 }

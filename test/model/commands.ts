@@ -13,13 +13,8 @@ import {
   selectRecoveryTakes,
   selectTakesNotInPhotos,
 } from '../../store/takes/selectors';
-import {
-  discardTake,
-  retryAllSaves,
-  retrySave,
-  saveRecoveredTake,
-  shareTake,
-} from '../../store/takes/thunks';
+import {shareClips} from '../../store/takes/sharing';
+import {discardTake, saveAllTakes, saveTake} from '../../store/takes/thunks';
 import {setFreeBytes} from '../fakes/serviceFaults';
 import {HOUR_MS} from './createOracle';
 
@@ -88,7 +83,7 @@ function share(simulation, choice) {
       indexFaultCount: oracle.getIndexFaultCount(),
     });
   }
-  dispatch(shareTake(take?.id, pick(ORIENTATION_SETS, choice)));
+  dispatch(shareClips(take?.id, pick(ORIENTATION_SETS, choice)));
 }
 
 async function relaunch(simulation) {
@@ -156,10 +151,20 @@ export const commands = {
   ],
   closeShareSheet: [3, ({process}) => process.closeShareSheet()],
   retry: [
-    2,
+    1,
     (simulation, choice) => {
       const take = pickVisibleTake(simulation, choice);
-      simulation.dispatch(choice % 2 ? retrySave(take?.id) : retryAllSaves());
+      if (take) {
+        simulation.oracle.noteConsent(take.id);
+        simulation.dispatch(saveTake(take.id));
+      }
+    },
+  ],
+  retryAll: [
+    1,
+    ({dispatch, select, oracle}) => {
+      select(selectRecoveryTakes).forEach(({id}) => oracle.noteConsent(id));
+      dispatch(saveAllTakes());
     },
   ],
   saveRecovered: [
@@ -168,7 +173,7 @@ export const commands = {
       const take = pick(select(selectRecoveryTakes), choice);
       if (take) {
         oracle.noteConsent(take.id);
-        dispatch(saveRecoveredTake(take.id));
+        dispatch(saveTake(take.id));
       }
     },
   ],

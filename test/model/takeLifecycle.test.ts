@@ -6,11 +6,7 @@ import {
   selectLatestTake,
   selectRecoveryTakes,
 } from '../../store/takes/selectors';
-import {
-  discardTake,
-  retryAllSaves,
-  saveRecoveredTake,
-} from '../../store/takes/thunks';
+import {discardTake, saveAllTakes} from '../../store/takes/thunks';
 import {closeScreens} from './commands';
 import {HOUR_MS} from './createOracle';
 import {createSimulation} from './createSimulation';
@@ -40,10 +36,7 @@ async function saveRemainingTakes(simulation) {
   closeScreens(simulation);
   dispatch(stopRecording());
   await settle();
-  select(selectRecoveryTakes).forEach(({id}) =>
-    dispatch(saveRecoveredTake(id)),
-  );
-  dispatch(retryAllSaves());
+  dispatch(saveAllTakes());
   await settle();
   select(selectRecoveryTakes).forEach(({id}) => dispatch(discardTake(id)));
   await settle();

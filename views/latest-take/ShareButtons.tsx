@@ -7,7 +7,7 @@ import {hasLocalFile} from '../../domain/take/takeQueries';
 import type {Take} from '../../domain/take/types';
 import {spacing} from '../../helpers/theme';
 import {useAppDispatch} from '../../store/hooks';
-import {shareClips} from '../../store/takes/screenThunks';
+import {shareClips} from '../../store/takes/sharing';
 import {messages} from './messages';
 
 const ICONS = {portrait: 'mobile', landscape: 'desktop'} as const;

@@ -8,9 +8,9 @@ import {hasLocalFile} from '../../domain/take/takeQueries';
 import type {Take} from '../../domain/take/types';
 import {spacing} from '../../helpers/theme';
 import {useAppDispatch} from '../../store/hooks';
-import {saveTake} from '../../store/takes/screenThunks';
 import type {SaveStatus} from '../../store/takes/selectors';
-import {openInPhotos} from '../../store/takes/thunks';
+import {openInPhotos} from '../../store/takes/sharing';
+import {saveTake} from '../../store/takes/thunks';
 import {messages} from './messages';
 import {ShareButtons} from './ShareButtons';
 

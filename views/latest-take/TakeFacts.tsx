@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {getContainers} from '../../domain/take/takePaths';
 import {getMeasuredFps} from '../../domain/take/takeQueries';
 import type {Take} from '../../domain/take/types';
 import {
@@ -30,7 +31,8 @@ function Fact({label, value, color}: FactProps): ReactElement {
 
 export function TakeFacts({take}: {take: Take}): ReactElement {
   const intl = useIntl();
-  const {fps, codec, container} = take.effectiveFormat;
+  const {fps, codec} = take.effectiveFormat;
+  const containers = getContainers(take).join(' + ');
   const measuredFps = take.droppedFrameCount > 0 ? getMeasuredFps(take) : null;
   return (
     <View style={styles.facts}>
@@ -45,7 +47,7 @@ export function TakeFacts({take}: {take: Take}): ReactElement {
       />
       <Fact
         label={messages.format}
-        value={joinDetails(CODEC_LABELS[codec], container.toUpperCase())}
+        value={joinDetails(CODEC_LABELS[codec], containers.toUpperCase())}
       />
     </View>
   );

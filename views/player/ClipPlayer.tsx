@@ -6,7 +6,7 @@ import type {ClipOrientation} from '../../domain/format/types';
 import type {Clip} from '../../domain/take/types';
 import {spacing} from '../../helpers/theme';
 import {useAppDispatch} from '../../store/hooks';
-import {shareClips} from '../../store/takes/screenThunks';
+import {shareClips} from '../../store/takes/sharing';
 import {FullScreenControls} from './FullScreenControls';
 import {PlayerHeader} from './PlayerHeader';
 import {TransportBar} from './TransportBar';
@@ -55,7 +55,10 @@ export function ClipPlayer({
   const rotatedStyle = [styles.rotated, {width: height, height: width}];
   return (
     <View style={styles.screen}>
-      <View style={isFullScreen ? rotatedStyle : uprightStyle}>
+      {/* A flattened view that gains a transform would remount its native children. */}
+      <View
+        collapsable={false}
+        style={isFullScreen ? rotatedStyle : uprightStyle}>
         {!isFullScreen && (
           <PlayerHeader
             orientation={clip.orientation}

@@ -79,6 +79,13 @@ test('a drag on the scrubber seeks, and playback continues', async () => {
   expect(getVideo().props.isPaused).toBe(false);
 });
 
+test('a drag to the end offers to play again', async () => {
+  await playUntil(0);
+  await layOutScrubber();
+  await performGesture('Position', {x: 60}, {x: 220});
+  expect(screen.getByRole('button', {name: 'Play again'})).toBeOnTheScreen();
+});
+
 test('a screen reader moves the position by a tenth of the clip', async () => {
   await playUntil(4000);
   await adjustControl('Position', 'increment');

@@ -16,7 +16,7 @@ export type Playback = {
   pausePlayback(): void;
   /** Shows the frame at `positionMs` and holds playback until `finishScrubbing`. */
   scrubTo(positionMs: number): void;
-  finishScrubbing(): void;
+  finishScrubbing(positionMs: number): void;
 };
 
 type LoadState = {uri: string; status: 'loading' | 'loaded' | 'failed'};
@@ -91,6 +91,12 @@ export function usePlayback(uri: string, expectedDurationMs: number): Playback {
       setTransport(current => (current === 'ended' ? 'paused' : current));
       seekTo(targetMs);
     },
-    finishScrubbing: () => setIsScrubbing(false),
+    finishScrubbing(targetMs) {
+      setIsScrubbing(false);
+      // Android reports the end once, during the drag, and not again when playback resumes there.
+      if (targetMs >= durationMs) {
+        setTransport('ended');
+      }
+    },
   };
 }

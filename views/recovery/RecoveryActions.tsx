@@ -5,8 +5,8 @@ import {useCloseScreen} from '../../components/screenContext';
 import {takeMessages} from '../../components/take/messages';
 import type {Take} from '../../domain/take/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {saveTake} from '../../store/takes/screenThunks';
 import {selectSaveStatus} from '../../store/takes/selectors';
+import {saveTake} from '../../store/takes/thunks';
 import {messages} from './messages';
 
 type Props = {take: Take; onDiscard(): void};

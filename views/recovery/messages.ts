@@ -55,6 +55,6 @@ export const causeMessages: MessageMap<RecoveryCause> = defineMessages({
   },
   unknown: {
     id: 'recovery.cause.unknown',
-    defaultMessage: 'This recording was never saved to Photos.',
+    defaultMessage: 'This recording may not have reached Photos.',
   },
 });

@@ -19,8 +19,9 @@ import {joinDetails} from '../../helpers/formatters';
 import {colors, radii, spacing} from '../../helpers/theme';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {openScreen} from '../../store/navigation';
-import {saveTake, shareClips} from '../../store/takes/screenThunks';
 import {selectSaveStatus} from '../../store/takes/selectors';
+import {shareClips} from '../../store/takes/sharing';
+import {saveTake} from '../../store/takes/thunks';
 import {messages} from './messages';
 
 type Props = {take: Take};

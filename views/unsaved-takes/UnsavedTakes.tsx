@@ -13,12 +13,13 @@ import type {Take} from '../../domain/take/types';
 import {formatBytes} from '../../helpers/formatters';
 import {spacing} from '../../helpers/theme';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {saveAllTakes, selectSavableTakes} from '../../store/takes/screenThunks';
 import {
+  selectSavableTakes,
   selectTakesNotInPhotos,
   selectTotalBytesToFree,
   selectUnsavedStatus,
 } from '../../store/takes/selectors';
+import {saveAllTakes} from '../../store/takes/thunks';
 import {messages} from './messages';
 import {TakeCard} from './TakeCard';
 

@@ -5,12 +5,12 @@ import {messages as commonMessages} from '../../components/messages';
 import {formatSaveAdvice} from '../../components/take/takeFormatters';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {openScreen, selectIsScreenOpen} from '../../store/navigation';
-import {saveAllTakes} from '../../store/takes/screenThunks';
 import {
   selectTakesNotInPhotos,
   selectTotalBytesToFree,
   selectUnsavedStatus,
 } from '../../store/takes/selectors';
+import {saveAllTakes} from '../../store/takes/thunks';
 import {messages} from './messages';
 
 /** Stays until every take is in Photos or discarded. */

@@ -1,0 +1,16 @@
+import {selectIsTakeActive} from '../recording/slice';
+import {toastShown} from '../toast';
+import type {AppThunk} from '../types';
+
+/** Refuses during a take, which leaving the app would interrupt. */
+export function openExternalApp(
+  open: () => Promise<void>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectIsTakeActive(getState())) {
+      dispatch(toastShown({code: 'recording/lockedDuringTake'}));
+      return;
+    }
+    await open().catch(() => dispatch(toastShown({code: 'takes/openFailed'})));
+  };
+}
