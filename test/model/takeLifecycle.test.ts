@@ -7,10 +7,10 @@ import {
   selectRecoveryTakes,
 } from '../../store/takes/selectors';
 import {discardTake, saveAllTakes} from '../../store/takes/thunks';
-import {closeScreens} from './commands';
 import {HOUR_MS} from './createOracle';
 import {createSimulation} from './createSimulation';
 import {commandArbitrary, runCommand} from './runCommand';
+import {closeScreens} from './userActions';
 
 const SEED = 20270110;
 const SEQUENCE_COUNT = 2000;
