@@ -2,7 +2,8 @@ export type PickedDocument = {
   name: string;
   /** Null if the provider does not report a size. */
   sizeBytes: number | null;
-  readText(): Promise<string>;
+  /** Rejects with `document/tooLarge`, without reading it, if the file exceeds `maxSizeBytes`. */
+  readText(maxSizeBytes: number): Promise<string>;
 };
 
 export interface DocumentPicker {

@@ -8,7 +8,11 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 const uri = 'content://com.android.providers.downloads.documents/document/9';
-const fileSystem = {readText: jest.fn(), remove: jest.fn()};
+const fileSystem = {
+  listDirectory: jest.fn(),
+  readText: jest.fn(),
+  remove: jest.fn(),
+};
 const {pickDocument} = createDeviceDocumentPicker(fileSystem);
 
 beforeEach(() => {
@@ -19,6 +23,7 @@ beforeEach(() => {
     .mockResolvedValue([
       {status: 'success', sourceUri: uri, localUri: 'file:///c%20d/1/document'},
     ]);
+  fileSystem.listDirectory.mockResolvedValue([{sizeBytes: 900}]);
   fileSystem.readText.mockImplementation(async path => `text of ${path}`);
 });
 
@@ -51,20 +56,20 @@ it('rejects when the picker fails', async () => {
 
 it('reads a content URI through a local copy', async () => {
   const document = await pickDocument();
-  expect(await document.readText()).toBe('text of /c d/1/document');
+  expect(await document.readText(900)).toBe('text of /c d/1/document');
 });
 
 it('can read again after iOS has moved the file', async () => {
   const document = await pickDocument();
-  await document.readText();
+  await document.readText(900);
   jest.mocked(keepLocalCopy).mockRejectedValue(new Error('no such file'));
-  expect(await document.readText()).toBe('text of /c d/1/document');
+  expect(await document.readText(900)).toBe('text of /c d/1/document');
 });
 
 it('removes the copy even if reading fails', async () => {
   fileSystem.readText.mockRejectedValue(new Error('EUNSPECIFIED'));
   const document = await pickDocument();
-  await expect(document.readText()).rejects.toThrow('EUNSPECIFIED');
+  await expect(document.readText(900)).rejects.toThrow('EUNSPECIFIED');
   expect(fileSystem.remove).toHaveBeenCalledWith('/c d/1');
 });
 
@@ -73,7 +78,15 @@ it('rejects when the library resolves with a failed copy', async () => {
     .mocked(keepLocalCopy)
     .mockResolvedValue([{status: 'error', sourceUri: uri, copyError: 'EIO'}]);
   const document = await pickDocument();
-  await expect(document.readText()).rejects.toMatchObject({
+  await expect(document.readText(900)).rejects.toMatchObject({
     code: 'document/copyFailed',
   });
+});
+
+it('refuses a copy over the limit without reading it', async () => {
+  const document = await pickDocument();
+  await expect(document.readText(899)).rejects.toMatchObject({
+    code: 'document/tooLarge',
+  });
+  expect(fileSystem.readText).not.toHaveBeenCalled();
 });

@@ -9,6 +9,7 @@ const COPY_FILE_NAME = 'document';
 /** Reads a temporary copy, because an Android `content://` URI has no path that the app may open. */
 async function readDocument(
   uri: string,
+  maxSizeBytes: number,
   fileSystem: FileSystem,
 ): Promise<string> {
   const [copy] = await keepLocalCopy({
@@ -22,11 +23,19 @@ async function readDocument(
     );
   }
   const path = convertUriToPath(copy.localUri);
+  // The library creates one directory for each call.
+  const directory = path.slice(0, path.lastIndexOf('/'));
   try {
+    const [entry] = await fileSystem.listDirectory(directory);
+    if (entry && entry.sizeBytes > maxSizeBytes) {
+      throw new CodedError(
+        'document/tooLarge',
+        `sizeBytes is ${entry.sizeBytes}, expected at most ${maxSizeBytes}`,
+      );
+    }
     return await fileSystem.readText(path);
   } finally {
-    // The library creates one directory for each call.
-    await fileSystem.remove(path.slice(0, path.lastIndexOf('/')));
+    await fileSystem.remove(directory);
   }
 }
 
@@ -44,7 +53,8 @@ export function createDeviceDocumentPicker(
           name: name ?? '',
           sizeBytes: size,
           // On iOS `keepLocalCopy` moves the file, so it can succeed only once.
-          readText: () => (text ??= readDocument(uri, fileSystem)),
+          readText: maxSizeBytes =>
+            (text ??= readDocument(uri, maxSizeBytes, fileSystem)),
         };
       } catch (error) {
         if (getErrorCode(error) === errorCodes.OPERATION_CANCELED) {

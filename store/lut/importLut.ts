@@ -32,6 +32,11 @@ type ImportJob = {lutId: string; document: PickedDocument};
 /** The part of the progress bar that parsing fills. The conversion fills the rest. */
 const PARSE_FRACTION = 0.6;
 
+const FAILURE_CODES: Partial<Record<string, ImportFailure['code']>> = {
+  'document/tooLarge': 'cube/fileTooLarge',
+  'lut/writeFailed': 'lut/writeFailed',
+};
+
 /** Closing the dialog cancels its import. */
 function selectIsCancelled(state: RootState, {lutId}: ImportJob): boolean {
   return selectLutDialog(state)?.lutId !== lutId;
@@ -87,9 +92,8 @@ function getImportFailure(error: unknown): ImportFailure {
   if (error instanceof CubeError) {
     return {code: error.code, lineNumber: error.lineNumber};
   }
-  const isWriteError = getErrorCode(error) === 'lut/writeFailed';
   return {
-    code: isWriteError ? 'lut/writeFailed' : 'lut/readFailed',
+    code: FAILURE_CODES[getErrorCode(error)] ?? 'lut/readFailed',
     lineNumber: null,
   };
 }
@@ -105,7 +109,8 @@ function storeLut(
   return async (dispatch, _getState, {fileSystem}) => {
     const {lutId, document} = job;
     await dispatch(reportProgress(job, 0));
-    const lut = await parseCubeLut(await document.readText(), fraction =>
+    const text = await document.readText(MAX_CUBE_FILE_BYTES);
+    const lut = await parseCubeLut(text, fraction =>
       dispatch(reportProgress(job, fraction * PARSE_FRACTION)),
     );
     const fileText = await createLutFile(lut, input, fraction =>
