@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatDowngradeReason} from '../helpers/formatMessages';
 import {colors, radii, spacing} from '../helpers/theme';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectTopScreen} from '../store/navigation';
 import {selectToast, toastExpired, type Toast} from '../store/toast';
 import {AppText} from './AppText';
 import {FadeInView} from './FadeInView';
@@ -15,8 +16,8 @@ import {useAnnouncement} from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Clears the Recorder's bottom controls and the main action of the other screens. */
-const BOTTOM_OFFSET = 160;
+/** Clears the Recorder's bottom controls. */
+const RECORDER_BOTTOM_OFFSET = 160;
 
 function formatToast(intl: IntlShape, toast: Toast): string {
   return toast.code === 'format/downgraded'
@@ -28,13 +29,18 @@ function ToastView({toast}: {toast: Toast}): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const text = formatToast(useIntl(), toast);
+  // The other screens have their content and main action at the bottom.
+  const position =
+    useAppSelector(selectTopScreen) === 'Home'
+      ? {bottom: insets.bottom + RECORDER_BOTTOM_OFFSET}
+      : {top: insets.top + spacing.xs};
   useAnnouncement(text);
   useEffect(() => {
     const timer = setTimeout(() => dispatch(toastExpired()), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
   return (
-    <View style={[styles.host, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <View style={[styles.host, position]}>
       <FadeInView accessible accessibilityRole="alert" style={styles.toast}>
         <Icon name="info-circle" size={16} color="accent" />
         <AppText variant="captionStrong" style={styles.text}>

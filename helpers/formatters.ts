@@ -32,7 +32,8 @@ function roundForDisplay(value: number): number {
 
 /** In decimal units, as the system's storage settings show them. */
 export function formatBytes(byteCount: number): string {
-  const megabytes = roundForDisplay(byteCount / 1e6);
+  const minMegabytes = byteCount > 0 ? 0.1 : 0;
+  const megabytes = Math.max(roundForDisplay(byteCount / 1e6), minMegabytes);
   return megabytes < 1000
     ? `${megabytes} MB`
     : `${roundForDisplay(byteCount / 1e9)} GB`;
