@@ -3,6 +3,7 @@ import {createDeferred} from '../../test/createDeferred';
 import {createFakeDevice} from '../../test/fakes/createFakeDevice';
 import {launchStore, settleStore} from '../../test/launchStore';
 import {openScreen, screenClosed} from '../navigation';
+import {requestPermission} from '../permissions';
 import {settingsChanged} from '../settings';
 import {toastExpired} from '../toast';
 import {selectCurrentPlan, selectSessionStatus} from './selectors';
@@ -163,4 +164,12 @@ test('replaces the cached capabilities at launch', async () => {
     multiCam: false,
     frontBackSupported: false,
   });
+});
+
+test('reads the hardware again once the camera is granted', async () => {
+  const device = createFakeDevice({permissions: {camera: 'notRequested'}});
+  const {store} = await launchApp(device);
+  device.hardware.concurrentCameraSets = [];
+  await runAction(() => store.dispatch(requestPermission('camera')));
+  expect(store.getState().camera.capabilities.multiCam).toBe(false);
 });

@@ -4,7 +4,7 @@ import type {CaptureMode, SessionCandidate} from '../../domain/format/types';
 import {createCoalescedTask} from '../../helpers/createCoalescedTask';
 import {addAppListener, watchSelector} from '../listeners';
 import {selectIsScreenOpen} from '../navigation';
-import {selectIsGateVisible} from '../permissions';
+import {selectHasCaptureAccess, selectIsGateVisible} from '../permissions';
 import {selectIsTakeActive} from '../recording/slice';
 import {settingsChanged} from '../settings';
 import {appForegrounded, selectIsForeground} from '../system';
@@ -168,6 +168,15 @@ export function watchSession(): AppThunk {
       addAppListener({
         actionCreator: appForegrounded,
         effect: () => dispatch(resynchronizeSession()),
+      }),
+    );
+    // Android hides some camera characteristics until the camera permission is granted.
+    dispatch(
+      addAppListener({
+        predicate: (_action, state, previousState) =>
+          selectHasCaptureAccess(state) &&
+          !selectHasCaptureAccess(previousState),
+        effect: () => dispatch(loadHardware()),
       }),
     );
     dispatch(watchDowngrades());
