@@ -1,4 +1,4 @@
 export interface ShareSheet {
-  /** Resolves when the sheet closes, which can be before the receiving app has read the files. */
-  shareFiles(paths: readonly string[]): Promise<'shared' | 'cancelled'>;
+  /** Resolves when the sheet closes, cancelled or not, which can be before the receiving app has read the files. */
+  shareFiles(paths: readonly string[]): Promise<void>;
 }

@@ -14,7 +14,6 @@ export function createBrowserShareSheet(fileSystem: FileSystem): ShareSheet {
         link.download = path.slice(path.lastIndexOf('/') + 1);
         link.click();
       }
-      return 'shared';
     },
   };
 }

@@ -9,10 +9,6 @@ beforeEach(() => {
   open.mockReset().mockResolvedValue({success: true, message: 'OK'});
 });
 
-it('reports a completed share', async () => {
-  expect(await deviceShareSheet.shareFiles(['/a.mov'])).toBe('shared');
-});
-
 it('shares two files in one sheet', async () => {
   await deviceShareSheet.shareFiles(['/a.mov', '/b.mov']);
   expect(open).toHaveBeenCalledWith({
@@ -29,14 +25,16 @@ it('shares one file as a single item', async () => {
   });
 });
 
-it('reports a cancelled share without an error', async () => {
+it('resolves when the user cancels', async () => {
   open.mockImplementation(async ({failOnCancel = true}) => {
     if (failOnCancel) {
       throw new Error('User did not share');
     }
     return {dismissedAction: true, success: false, message: 'CANCELED'};
   });
-  expect(await deviceShareSheet.shareFiles(['/a.mov'])).toBe('cancelled');
+  await expect(
+    deviceShareSheet.shareFiles(['/a.mov']),
+  ).resolves.toBeUndefined();
 });
 
 it('rejects an empty list, for which the library never settles', async () => {

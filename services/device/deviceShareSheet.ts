@@ -10,11 +10,10 @@ export const deviceShareSheet: ShareSheet = {
       throw new CodedError('parameter/invalid', 'paths is empty');
     }
     const urls = paths.map(convertPathToUri);
-    const {success} = await Share.open({
+    await Share.open({
       // On Android `urls` selects ACTION_SEND_MULTIPLE, which many video apps do not accept.
       ...(urls.length === 1 ? {url: urls[0]} : {urls}),
       failOnCancel: false,
     });
-    return success ? 'shared' : 'cancelled';
   },
 };

@@ -34,7 +34,7 @@ test('check 8: a take that finishes during a share leaves the earlier portrait c
   // The sheets cover the Stop button.
   await runAction(() => app.store.dispatch(stopRecording()));
   expect(app.photoLibrary.assets).toHaveLength(4);
-  await runAction(() => share.resolve('shared'));
+  await runAction(() => share.resolve());
   await pressControl('Close');
   await advanceTime(60_000);
 

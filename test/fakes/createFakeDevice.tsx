@@ -93,7 +93,7 @@ export function createFakeServices({hardware, isOnline, ...deviceServices}) {
     ...deviceServices,
     appInfo: {version: '1.0.0', defaultContainer: 'mov'},
     recorder: createScriptedRecorder(hardware, deviceServices.fileSystem),
-    shareSheet: {shareFiles: jest.fn(async () => 'shared')},
+    shareSheet: {shareFiles: jest.fn(async () => {})},
     network: createFakeNetwork(isOnline),
     appLifecycle: createFakeAppLifecycle(),
     documentPicker: {pickDocument: jest.fn(async () => null)},

@@ -134,7 +134,7 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
           return new Promise(resolve =>
             openShares.push(() => {
               noteClose();
-              resolve('shared');
+              resolve();
             }),
           );
         }),
