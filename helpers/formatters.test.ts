@@ -20,5 +20,5 @@ test.each([
 });
 
 test('formatBitrate keeps one decimal', () => {
-  expect(formatBitrate(12_800_000)).toBe('12.8 Mbps');
+  expect(formatBitrate(12_800_000)).toBe('12.8\u00a0Mbps');
 });

@@ -39,8 +39,9 @@ export function formatBytes(byteCount: number): string {
     : `${roundForDisplay(byteCount / 1e9)} GB`;
 }
 
+/** The space does not break, so that a wrapped line keeps the unit with its number. */
 export function formatBitrate(bitrateBps: number): string {
-  return `${Math.round(bitrateBps / 1e5) / 10} Mbps`;
+  return `${Math.round(bitrateBps / 1e5) / 10}\u00a0Mbps`;
 }
 
 export function formatSize({width, height}: Size): string {

@@ -77,7 +77,7 @@ export const messages = defineMessages({
   tooHot: {id: 'recorder.tooHot', defaultMessage: 'Too hot to record'},
   tooHotDetail: {
     id: 'recorder.tooHotDetail',
-    defaultMessage: 'Let your phone cool down out of the sun.',
+    defaultMessage: 'Let your phone cool down first.',
   },
   silent: {id: 'recorder.silent', defaultMessage: 'No sound is being recorded'},
   silentDetail: {
@@ -150,7 +150,7 @@ export const templates = defineMessages<{
   },
   storageLowDetail: {
     id: 'recorder.storageLowDetail',
-    defaultMessage: 'Recording stops at {size} free and keeps your take.',
+    defaultMessage: 'A take stops safely at {size} free.',
   },
 });
 
