@@ -18,7 +18,7 @@ import {ToggleRow} from '../ToggleRow';
 import {IntensityControl} from './IntensityControl';
 import {LutStrip} from './LutStrip';
 import {LutThumbnail} from './LutThumbnail';
-import {importedInputMessages, messages, removeMessage} from './messages';
+import {importedInputMessages, messages, templates} from './messages';
 
 function BakeRow(): ReactElement {
   const intl = useIntl();
@@ -52,7 +52,7 @@ function ImportedLutRow({lut}: {lut: ImportedLut}): ReactElement {
       </View>
       <IconButton
         icon="delete"
-        label={intl.formatMessage(removeMessage, {name: lut.name})}
+        label={intl.formatMessage(templates.remove, {name: lut.name})}
         color="textSecondary"
         size={40}
         onPress={() => dispatch(requestLutRemoval(lut))}

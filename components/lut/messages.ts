@@ -1,4 +1,4 @@
-import {defineMessage, defineMessages} from 'react-intl';
+import {defineMessages} from 'react-intl';
 import type {GradingControl} from '../../domain/lut/grading';
 import type {LutInput} from '../../domain/lut/importedLut';
 import type {PresetId} from '../../domain/lut/presets';
@@ -35,9 +35,13 @@ export const messages = defineMessages({
   },
 });
 
-export const removeMessage = defineMessage<{name: string}>({
-  id: 'lut.remove',
-  defaultMessage: 'Remove {name}',
+export const templates = defineMessages<{
+  remove: {name: string};
+}>({
+  remove: {
+    id: 'lut.remove',
+    defaultMessage: 'Remove {name}',
+  },
 });
 
 export const presetMessages: MessageMap<PresetId> = defineMessages({

@@ -1,44 +1,48 @@
-import {defineMessage, defineMessages} from 'react-intl';
+import {defineMessages} from 'react-intl';
 import type {ClipOrientation} from '../../domain/format/types';
 import type {MessageMap} from '../../helpers/locale';
 import type {SaveStatus, UnsavedStatus} from '../../store/takes/selectors';
 
-export const takeMessages = {
-  ...defineMessages({
-    clip: {id: 'take.clip', defaultMessage: 'Clip'},
-    saving: {id: 'take.saving', defaultMessage: 'Saving to Photos…'},
-    discard: {id: 'take.discard', defaultMessage: 'Discard'},
-    discardQuestion: {
-      id: 'take.discard.question',
-      defaultMessage: 'Discard this take?',
-    },
-    discardWarning: {
-      id: 'take.discard.warning',
-      defaultMessage: 'Its unsaved clips will be lost.',
-    },
-    confirmDiscard: {
-      id: 'take.discard.confirm',
-      defaultMessage: 'Discard take',
-    },
-    keep: {id: 'take.discard.keep', defaultMessage: 'Keep it'},
-    unreadable: {
-      id: 'take.unreadable',
-      defaultMessage: 'Its files are damaged and cannot be played or saved.',
-    },
-    playbackLocked: {
-      id: 'take.playbackLocked',
-      defaultMessage: 'You can play this take when you stop recording.',
-    },
-  }),
-  today: defineMessage<{time: string}>({
+export const takeMessages = defineMessages({
+  clip: {id: 'take.clip', defaultMessage: 'Clip'},
+  saving: {id: 'take.saving', defaultMessage: 'Saving to Photos…'},
+  discard: {id: 'take.discard', defaultMessage: 'Discard'},
+  discardQuestion: {
+    id: 'take.discard.question',
+    defaultMessage: 'Discard this take?',
+  },
+  discardWarning: {
+    id: 'take.discard.warning',
+    defaultMessage: 'Its unsaved clips will be lost.',
+  },
+  confirmDiscard: {
+    id: 'take.discard.confirm',
+    defaultMessage: 'Discard take',
+  },
+  keep: {id: 'take.discard.keep', defaultMessage: 'Keep it'},
+  unreadable: {
+    id: 'take.unreadable',
+    defaultMessage: 'Its files are damaged and cannot be played or saved.',
+  },
+  playbackLocked: {
+    id: 'take.playbackLocked',
+    defaultMessage: 'You can play this take when you stop recording.',
+  },
+});
+
+export const takeTemplates = defineMessages<{
+  today: {time: string};
+  yesterday: {time: string};
+}>({
+  today: {
     id: 'take.today',
     defaultMessage: 'Today, {time}',
-  }),
-  yesterday: defineMessage<{time: string}>({
+  },
+  yesterday: {
     id: 'take.yesterday',
     defaultMessage: 'Yesterday, {time}',
-  }),
-};
+  },
+});
 
 export const playMessages: MessageMap<ClipOrientation> = defineMessages({
   portrait: {id: 'take.play.portrait', defaultMessage: 'Play Portrait'},

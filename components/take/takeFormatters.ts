@@ -7,7 +7,7 @@ import {
   joinDetails,
 } from '../../helpers/formatters';
 import type {UnsavedStatus} from '../../store/takes/selectors';
-import {saveAdviceMessages, takeMessages} from './messages';
+import {saveAdviceMessages, takeTemplates} from './messages';
 
 /** For example `Today, 18:42`, with the date order and the clock of the device's region. */
 export function formatTakeTime(intl: IntlShape, {createdAt}: Take): string {
@@ -20,7 +20,7 @@ export function formatTakeTime(intl: IntlShape, {createdAt}: Take): string {
     day.toDateString() === date.toDateString();
   if (isSameDay(today) || isSameDay(yesterday)) {
     return intl.formatMessage(
-      isSameDay(today) ? takeMessages.today : takeMessages.yesterday,
+      isSameDay(today) ? takeTemplates.today : takeTemplates.yesterday,
       {time: date.toLocaleTimeString(undefined, clock)},
     );
   }

@@ -56,13 +56,3 @@ export async function recordTake(
     () => window.preview.recorder.getTakeState().recordingState === 'idle',
   );
 }
-
-/** Stands for a killed process. The files of a running take are closed first, because the manual clock writes no fragment before that. */
-export async function relaunchApp(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    window.preview.recorder.emitters.state.emit = () => {};
-    return window.preview.recorder.stop();
-  });
-  await page.reload();
-  await waitForLaunch(page);
-}

@@ -11,7 +11,7 @@ import {
   joinDetails,
 } from '../../helpers/formatters';
 import {colors, spacing, type ColorName} from '../../helpers/theme';
-import {messages} from './messages';
+import {messages, templates} from './messages';
 
 type FactProps = {label: MessageDescriptor; value: string; color?: ColorName};
 
@@ -39,7 +39,7 @@ export function TakeFacts({take}: {take: Take}): ReactElement {
       <Fact label={messages.duration} value={formatDuration(take.durationMs)} />
       <Fact
         label={messages.frameRate}
-        value={intl.formatMessage(messages.fps, {
+        value={intl.formatMessage(templates.fps, {
           // Rounded down, so that a take with dropped frames never reads as the full rate.
           fps: measuredFps === null ? fps : Math.floor(measuredFps * 10) / 10,
         })}

@@ -8,7 +8,7 @@ import {
 } from '../../domain/take/takeQueries';
 import type {Take} from '../../domain/take/types';
 import type {SaveStatus} from '../../store/takes/selectors';
-import {messages} from './messages';
+import {messages, templates} from './messages';
 
 type Situation = {
   take: Take;
@@ -38,9 +38,9 @@ export function getNoticeTexts(
     !secondClip && intl.formatMessage(onlyClipMessages[firstClip.orientation]),
     hasPartialClip(take) && intl.formatMessage(messages.unfinished),
     deletedClipCount > 0 &&
-      intl.formatMessage(messages.onlyInPhotos, {count: deletedClipCount}),
+      intl.formatMessage(templates.onlyInPhotos, {count: deletedClipCount}),
     take.droppedFrameCount > 0 &&
-      intl.formatMessage(messages.droppedFrames, {
+      intl.formatMessage(templates.droppedFrames, {
         count: take.droppedFrameCount,
         fps: take.effectiveFormat.fps,
       }),

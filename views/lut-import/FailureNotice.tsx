@@ -12,7 +12,7 @@ import {
 import {formatBytes} from '../../helpers/formatters';
 import {colors, spacing} from '../../helpers/theme';
 import type {ImportFailure} from '../../store/lut/slice';
-import {failedLineMessage, failureMessages} from './messages';
+import {failureMessages, templates} from './messages';
 
 export function FailureNotice({
   failure: {code, lineNumber},
@@ -34,7 +34,7 @@ export function FailureNotice({
       <View style={styles.texts}>
         {lineNumber !== null && (
           <AppText variant="bodyStrong" color="accent">
-            {intl.formatMessage(failedLineMessage, {lineNumber})}
+            {intl.formatMessage(templates.failedLine, {lineNumber})}
           </AppText>
         )}
         <AppText>{cause}</AppText>

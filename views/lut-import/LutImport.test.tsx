@@ -75,7 +75,7 @@ function expectNothingImported(app) {
 }
 
 describe('choosing', () => {
-  it('previews the look that is tapped in the drawer', async () => {
+  test('previews the look that is tapped in the drawer', async () => {
     const app = await launchIntoDrawer();
     await pressControl('Warm', 'radio');
     const [red, , blue] = getShadow(app);
@@ -83,7 +83,7 @@ describe('choosing', () => {
     expect(red).toBeGreaterThan(blue);
   });
 
-  it('offers no slider with None', async () => {
+  test('offers no slider with None', async () => {
     const app = await launchIntoDrawer({lutId: 'warm'});
     await pressControl('None', 'radio');
     expect(app.recorder.lut).toBeNull();
@@ -91,13 +91,13 @@ describe('choosing', () => {
     expect(screen.queryByRole('adjustable', {name: 'Intensity'})).toBeNull();
   });
 
-  it('changes the intensity', async () => {
+  test('changes the intensity', async () => {
     const app = await launchIntoDrawer({lutId: 'warm'});
     await adjustControl('Intensity', 'decrement');
     expect(app.recorder.lutIntensity).toBe(0.9);
   });
 
-  it('sends one table for a whole grading drag', async () => {
+  test('sends one table for a whole grading drag', async () => {
     const app = await launchIntoDrawer({lutId: 'natural'});
     await pressControl('Adjust colour');
     const setLut = jest.spyOn(app.recorder, 'setLut');
@@ -113,7 +113,7 @@ describe('choosing', () => {
     expect(app.store.getState().lut.grading.contrast).toBe(1);
   });
 
-  it('restores the ungraded look with Reset', async () => {
+  test('restores the ungraded look with Reset', async () => {
     const app = await launchIntoDrawer({lutId: 'natural'});
     const ungradedShadow = getShadow(app);
     await pressControl('Adjust colour');
@@ -125,14 +125,14 @@ describe('choosing', () => {
 });
 
 describe('baking', () => {
-  it('is off by default, so a LUT leaves the clips in log', async () => {
+  test('is off by default, so a LUT leaves the clips in log', async () => {
     const app = await launchInLog({lutId: 'warm'});
     await recordTake(app);
     expect(app.recorder.recordingConfig.shouldBakeLut).toBe(false);
     expect(getLogFlags(app)).toEqual([true, true]);
   });
 
-  it('saves clips that are not log', async () => {
+  test('saves clips that are not log', async () => {
     const app = await launchIntoSettings();
     await pressControl('Mono', 'radio');
     await pressControl('Bake LUT', 'switch');
@@ -142,7 +142,7 @@ describe('baking', () => {
     expect(getLogFlags(app)).toEqual([false, false]);
   });
 
-  it('locks the drawer during the take', async () => {
+  test('locks the drawer during the take', async () => {
     await launchIntoDrawer({lutId: 'warm', shouldBakeLut: true});
     await pressControl('Record');
     expect(screen.getByRole('radio', {name: 'Mono'})).toBeDisabled();
@@ -151,14 +151,14 @@ describe('baking', () => {
 });
 
 describe('importing', () => {
-  it('selects and previews a LUT for log', async () => {
+  test('selects and previews a LUT for log', async () => {
     const app = await launchIntoDrawer();
     await importFile(app);
     expectChosen('Negative');
     expectClose(getShadow(app), [0.75, 0.75, 0.75]);
   });
 
-  it('converts the footage for a LUT made for normal video', async () => {
+  test('converts the footage for a LUT made for normal video', async () => {
     const app = await launchIntoSettings();
     await pickFile(app);
     await pressControl('Normal video', 'radio');
@@ -167,7 +167,7 @@ describe('importing', () => {
     expectClose(getShadow(app), [0.917, 0.917, 0.917], 2);
   });
 
-  it('shows the name as text and keeps it out of the path', async () => {
+  test('shows the name as text and keeps it out of the path', async () => {
     const app = await launchIntoSettings();
     await importFile(app, {name: '../<b>{look}</b>.CUBE'});
     expectChosen('../<b>{look}</b>');
@@ -176,13 +176,13 @@ describe('importing', () => {
     ]);
   });
 
-  it('keeps the LUT after a relaunch', async () => {
+  test('keeps the LUT after a relaunch', async () => {
     const app = await launchIntoSettings();
     await importFile(app);
     expectClose(getShadow(await launchApp(app.device)), [0.75, 0.75, 0.75]);
   });
 
-  it('shows progress while it works', async () => {
+  test('shows progress while it works', async () => {
     const app = await launchIntoSettings();
     await pickFile(app);
     fireEvent.press(screen.getByRole('button', {name: 'Import'}));
@@ -192,7 +192,7 @@ describe('importing', () => {
     expect(props['aria-valuenow']).toBeLessThan(100);
   });
 
-  it('is cancelled by closing the sheet, even during the write', async () => {
+  test('is cancelled by closing the sheet, even during the write', async () => {
     const app = await launchIntoSettings({lutId: 'warm'});
     let finishWrite;
     jest.spyOn(app.fileSystem, 'writeText').mockImplementation((path, text) => {
@@ -205,7 +205,7 @@ describe('importing', () => {
     expectNothingImported(app);
   });
 
-  it('names the line and the cause of a malformed file', async () => {
+  test('names the line and the cause of a malformed file', async () => {
     const app = await launchIntoSettings({lutId: 'warm'});
     await importFile(app, {readText: async () => 'LUT_3D_SIZE 2\n0 0 0\n1 0'});
     expect(screen.getByRole('alert')).toHaveTextContent(
@@ -214,7 +214,7 @@ describe('importing', () => {
     expectNothingImported(app);
   });
 
-  it('refuses a file over 20 MB without reading it', async () => {
+  test('refuses a file over 20 MB without reading it', async () => {
     const app = await launchIntoSettings();
     const readText = jest.fn();
     await pickFile(app, {sizeBytes: 20_000_001, readText});
@@ -222,7 +222,7 @@ describe('importing', () => {
     expect(readText).not.toHaveBeenCalled();
   });
 
-  it('offers another file after a failure', async () => {
+  test('offers another file after a failure', async () => {
     const app = await launchIntoSettings();
     await importFile(app, {readText: () => Promise.reject(new Error())});
     expect(screen.getByText(/could not be read/)).toBeTruthy();
@@ -231,7 +231,7 @@ describe('importing', () => {
     expect(screen.getByText('B.cube')).toBeTruthy();
   });
 
-  it('reports a failed write', async () => {
+  test('reports a failed write', async () => {
     const app = await launchIntoSettings({lutId: 'warm'});
     jest.spyOn(app.fileSystem, 'writeText').mockRejectedValue(new Error());
     await importFile(app);
@@ -241,7 +241,7 @@ describe('importing', () => {
 });
 
 describe('removing', () => {
-  it('deletes the file and falls back to None once confirmed', async () => {
+  test('deletes the file and falls back to None once confirmed', async () => {
     const app = await launchIntoSettings();
     await importFile(app);
     await pressControl('Remove Negative');
@@ -252,7 +252,7 @@ describe('removing', () => {
     expect(app.recorder.lut).toBeNull();
   });
 
-  it('keeps the LUT after Cancel', async () => {
+  test('keeps the LUT after Cancel', async () => {
     const app = await launchIntoDrawer();
     await importFile(app);
     await runAction(() =>
@@ -263,7 +263,7 @@ describe('removing', () => {
     expect(listLutFiles(app)).toHaveLength(1);
   });
 
-  it('falls back to None with a notice if the file has gone', async () => {
+  test('falls back to None with a notice if the file has gone', async () => {
     const app = await launchIntoSettings();
     await importFile(app);
     await app.fileSystem.remove(app.fileSystem.lutsDirectory);

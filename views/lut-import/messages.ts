@@ -1,4 +1,4 @@
-import {defineMessage, defineMessages} from 'react-intl';
+import {defineMessages} from 'react-intl';
 import type {LutInput} from '../../domain/lut/importedLut';
 import type {MessageMap} from '../../helpers/locale';
 import type {ImportFailureCode} from '../../store/lut/slice';
@@ -40,9 +40,13 @@ export const messages = defineMessages({
   remove: {id: 'lutImport.remove', defaultMessage: 'Remove'},
 });
 
-export const failedLineMessage = defineMessage<{lineNumber: number}>({
-  id: 'lutImport.failedLine',
-  defaultMessage: 'Problem on line {lineNumber}',
+export const templates = defineMessages<{
+  failedLine: {lineNumber: number};
+}>({
+  failedLine: {
+    id: 'lutImport.failedLine',
+    defaultMessage: 'Problem on line {lineNumber}',
+  },
 });
 
 export const inputTitleMessages: MessageMap<LutInput> = defineMessages({

@@ -6,7 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Slider} from '../../components/Slider';
 import {formatDuration} from '../../helpers/formatters';
 import {spacing} from '../../helpers/theme';
-import {messages} from './messages';
+import {messages, templates} from './messages';
 import type {Playback} from './usePlayback';
 
 type Props = {
@@ -51,7 +51,7 @@ export function TransportBar({
       <Slider
         label={intl.formatMessage(messages.position)}
         value={positionMs}
-        valueText={intl.formatMessage(messages.positionValue, {
+        valueText={intl.formatMessage(templates.positionValue, {
           position,
           duration,
         })}

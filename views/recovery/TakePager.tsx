@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {spacing} from '../../helpers/theme';
-import {messages} from './messages';
+import {messages, templates} from './messages';
 
 type Props = {index: number; count: number; onSelect(index: number): void};
 
@@ -13,7 +13,7 @@ const BUTTON_SIZE = 30;
 
 export function TakePager({index, count, onSelect}: Props): ReactElement {
   const intl = useIntl();
-  const position = intl.formatMessage(messages.position, {
+  const position = intl.formatMessage(templates.position, {
     number: index + 1,
     count,
   });

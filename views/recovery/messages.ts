@@ -1,28 +1,31 @@
-import {defineMessage, defineMessages} from 'react-intl';
+import {defineMessages} from 'react-intl';
 import type {RecoveryCause} from '../../domain/take/types';
 import type {MessageMap} from '../../helpers/locale';
 
-export const messages = {
-  ...defineMessages({
-    title: {id: 'recovery.title', defaultMessage: 'We recovered your take'},
-    unreadableTitle: {
-      id: 'recovery.unreadableTitle',
-      defaultMessage: 'This take could not be recovered',
-    },
-    bothClips: {
-      id: 'recovery.bothClips',
-      defaultMessage: 'Both clips can be saved.',
-    },
-    save: {id: 'recovery.save', defaultMessage: 'Save recovered clip'},
-    later: {id: 'recovery.later', defaultMessage: 'Decide later'},
-    previous: {id: 'recovery.previous', defaultMessage: 'Previous take'},
-    next: {id: 'recovery.next', defaultMessage: 'Next take'},
-  }),
-  position: defineMessage<{number: number; count: number}>({
+export const messages = defineMessages({
+  title: {id: 'recovery.title', defaultMessage: 'We recovered your take'},
+  unreadableTitle: {
+    id: 'recovery.unreadableTitle',
+    defaultMessage: 'This take could not be recovered',
+  },
+  bothClips: {
+    id: 'recovery.bothClips',
+    defaultMessage: 'Both clips can be saved.',
+  },
+  save: {id: 'recovery.save', defaultMessage: 'Save recovered clip'},
+  later: {id: 'recovery.later', defaultMessage: 'Decide later'},
+  previous: {id: 'recovery.previous', defaultMessage: 'Previous take'},
+  next: {id: 'recovery.next', defaultMessage: 'Next take'},
+});
+
+export const templates = defineMessages<{
+  position: {number: number; count: number};
+}>({
+  position: {
     id: 'recovery.position',
     defaultMessage: 'Take {number} of {count}',
-  }),
-};
+  },
+});
 
 export const causeMessages: MessageMap<RecoveryCause> = defineMessages({
   background: {

@@ -20,7 +20,7 @@ import {
   selectUnsavedStatus,
 } from '../../store/takes/selectors';
 import {saveAllTakes} from '../../store/takes/thunks';
-import {messages} from './messages';
+import {messages, templates} from './messages';
 import {TakeCard} from './TakeCard';
 
 /** Enough cards to fill the tallest phone. */
@@ -54,7 +54,7 @@ export function UnsavedTakes(): ReactElement | null {
       title={intl.formatMessage(messages.title)}
       subtitle={
         <AppText variant="caption" color="textSecondary">
-          {intl.formatMessage(messages.summary, {
+          {intl.formatMessage(templates.summary, {
             count: takes.length,
             size: formatBytes(totalBytes),
           })}

@@ -11,7 +11,7 @@ import {
   selectUnsavedStatus,
 } from '../../store/takes/selectors';
 import {saveAllTakes} from '../../store/takes/thunks';
-import {messages} from './messages';
+import {messages, templates} from './messages';
 
 /** Stays until every take is in Photos or discarded. */
 export function UnsavedTakesBanner(): ReactElement | null {
@@ -28,7 +28,7 @@ export function UnsavedTakesBanner(): ReactElement | null {
   if (status !== null) {
     return (
       <Banner
-        title={intl.formatMessage(messages.unsavedCount, {count})}
+        title={intl.formatMessage(templates.unsavedCount, {count})}
         detail={formatSaveAdvice(intl, status, bytesToFree)}
         onPress={openList}
         action={{
@@ -41,7 +41,7 @@ export function UnsavedTakesBanner(): ReactElement | null {
   }
   return count === 0 || isRecoveryOpen ? null : (
     <Banner
-      title={intl.formatMessage(messages.interruptedCount, {count})}
+      title={intl.formatMessage(templates.interruptedCount, {count})}
       detail={intl.formatMessage(messages.reviewDetail)}
       onPress={openList}
       action={{
