@@ -1,5 +1,6 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {
+  getStoredState,
   persistReducer,
   type PersistConfig,
   type PersistedState,
@@ -26,7 +27,8 @@ function createRecordStorage(storage: KeyValueStorage): KeyValueStorage {
     async getItem(key) {
       const text = await storage.getItem(key).catch(() => storage.getItem(key));
       hasReadRecord = true;
-      return text;
+      // redux-persist would treat an empty text as a missing record.
+      return text === '' ? '{}' : text;
     },
     async setItem(key, value) {
       if (hasReadRecord) {
@@ -38,12 +40,16 @@ function createRecordStorage(storage: KeyValueStorage): KeyValueStorage {
   };
 }
 
-/** Stores the fields named in `schemas` under `persist:<key>`. An invalid stored field keeps its default. */
+/**
+ * Stores the fields named in `schemas` under `persist:<key>`. A field that an existing record lacks,
+ * or that is invalid or unreadable, gets its value from `fallbacks`, or else keeps its default.
+ */
 export function persistFields<State extends object>(
   key: string,
   reducer: Reducer<State>,
   schemas: FieldSchemas<State>,
   storage: KeyValueStorage,
+  fallbacks: Partial<State> = {},
 ): Reducer<State> {
   // The typings of redux-persist omit `deserialize`.
   const config: PersistConfig<State> & {deserialize(text: string): unknown} = {
@@ -54,8 +60,13 @@ export function persistFields<State extends object>(
     // After a timeout, defaults would overwrite a record that is only slow to load.
     timeout: 0,
     deserialize: parseStoredJson,
+    getStoredState: () =>
+      getStoredState(config).catch(() => ({})) as Promise<PersistedState>,
     migrate: async stored =>
-      (stored && pickValidFields(schemas, stored)) as PersistedState,
+      (stored && {
+        ...fallbacks,
+        ...pickValidFields(schemas, stored),
+      }) as PersistedState,
   };
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }

@@ -3,7 +3,7 @@ import {createFakeDevice} from '../test/fakes/createFakeDevice';
 import {launchStore, settleStore} from '../test/launchStore';
 import {selectSettings, settingsChanged} from './settings';
 
-const defaults = createDefaultSettings('mov');
+const fallbacks = {...createDefaultSettings('mov'), isTelemetryEnabled: false};
 
 /** redux-persist stores an object whose values are JSON texts. */
 async function loadSettings(storedText) {
@@ -13,6 +13,13 @@ async function loadSettings(storedText) {
   return app.select(selectSettings);
 }
 
+test('the first launch has the defaults', async () => {
+  const app = await launchStore();
+  expect(app.select(selectSettings)).toMatchObject(
+    createDefaultSettings('mov'),
+  );
+});
+
 test('a change survives a relaunch', async () => {
   const firstApp = await launchStore();
   await firstApp.run(settingsChanged({fps: 60}));
@@ -21,9 +28,9 @@ test('a change survives a relaunch', async () => {
   expect(app.select(selectSettings).fps).toBe(60);
 });
 
-test('missing fields get their defaults', async () => {
+test('missing fields get their fallbacks', async () => {
   expect(await loadSettings(JSON.stringify({fps: '24'}))).toMatchObject({
-    ...defaults,
+    ...fallbacks,
     fps: 24,
   });
 });
@@ -35,10 +42,11 @@ test.each([
   ['timelapseIntervalSec', '0.1'],
   ['lutIntensity', '{"value":1}'],
   ['bitratePreset', '"ma'],
+  ['isTelemetryEnabled', 'fal'],
 ])('an invalid %s of %s falls back alone', async (field, text) => {
   const storedText = JSON.stringify({[field]: text, container: '"mp4"'});
   expect(await loadSettings(storedText)).toMatchObject({
-    ...defaults,
+    ...fallbacks,
     container: 'mp4',
   });
 });
@@ -50,8 +58,8 @@ test('an unknown field is dropped', async () => {
 });
 
 test.each(['{"fps":"6', 'null', '[]', '42', ''])(
-  'the unreadable record %j loads the defaults',
+  'the unreadable record %j loads the fallbacks',
   async storedText => {
-    expect(await loadSettings(storedText)).toMatchObject(defaults);
+    expect(await loadSettings(storedText)).toMatchObject(fallbacks);
   },
 );

@@ -23,7 +23,15 @@ export function createSettingsReducer({
       });
     },
   );
-  return persistFields('settings', reducer, settingsSchemas, keyValueStorage);
+  // A stored choice that is lost can have been an opt-out.
+  const fallbacks = {isTelemetryEnabled: false};
+  return persistFields(
+    'settings',
+    reducer,
+    settingsSchemas,
+    keyValueStorage,
+    fallbacks,
+  );
 }
 
 export function selectSettings(state: RootState): Settings {

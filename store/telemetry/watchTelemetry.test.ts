@@ -1,5 +1,6 @@
 import {createDeferred} from '../../test/createDeferred';
 import {createFakeDevice} from '../../test/fakes/createFakeDevice';
+import {rejectCalls} from '../../test/fakes/serviceFaults';
 import {launchStore, settleStore} from '../../test/launchStore';
 import {purchasePro} from '../entitlement/billingRequests';
 import {openScreen} from '../navigation';
@@ -162,6 +163,28 @@ test('nothing is collected while diagnostics are off', async () => {
   expect([...app.select(selectQueuedEvents), ...app.telemetry.events]).toEqual(
     [],
   );
+});
+
+test('nothing is collected while the stored settings cannot be read', async () => {
+  const device = createFakeDevice({settings: {isTelemetryEnabled: false}});
+  const isSettingsKey = key => key === 'persist:settings';
+  rejectCalls(device.keyValueStorage, 'getItem', 'test/fault', isSettingsKey);
+  const app = await launchStore(device);
+  await app.recordTake();
+  expect([...app.select(selectQueuedEvents), ...app.telemetry.events]).toEqual(
+    [],
+  );
+});
+
+test('diagnostics resume at the next launch that can read the settings', async () => {
+  const {device} = await launchStore();
+  await settleStore(50);
+  const endFault = rejectCalls(device.keyValueStorage, 'getItem');
+  await launchStore(device);
+  await settleStore(50);
+  endFault();
+  const {telemetry} = await launchStore(device);
+  expect(listNames(telemetry.events)).toEqual(['appLaunched', 'appLaunched']);
 });
 
 test('nothing is collected without an endpoint', async () => {

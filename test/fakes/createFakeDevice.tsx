@@ -5,6 +5,7 @@ import {createFakeBilling} from '../../dev/createFakeBilling';
 import {createFakeTelemetry} from '../../dev/createFakeTelemetry';
 import {createRouteStack} from '../../dev/createRouteStack';
 import {hardwareFixtures} from '../../dev/hardwareFixtures';
+import {createDefaultSettings} from '../../domain/settings';
 import {createFakePermissions} from './createFakePermissions';
 import {createFakePhotoLibrary} from './createFakePhotoLibrary';
 import {createMemoryFileSystem} from './createMemoryFileSystem';
@@ -24,26 +25,29 @@ function createMemoryStorage() {
   };
 }
 
+/** A whole record as redux-persist stores it: an object whose values are JSON texts. */
+function serializeSettings(changes) {
+  const fields = Object.entries({...createDefaultSettings('mov'), ...changes});
+  return JSON.stringify(
+    Object.fromEntries(
+      fields.map(([field, value]) => [field, JSON.stringify(value)]),
+    ),
+  );
+}
+
 /** The state of a phone that outlives the app's process. */
 export function createFakeDevice({
   fixture = 'iphonePro',
   isPro = false,
   isOnline = true,
   permissions: statuses = {},
-  settings = {},
+  settings = null,
 } = {}) {
   const fileSystem = createMemoryFileSystem();
   const permissions = createFakePermissions(statuses);
   const keyValueStorage = createMemoryStorage();
-  const storedSettings = Object.entries(settings).map(([field, value]) => [
-    field,
-    JSON.stringify(value),
-  ]);
-  if (storedSettings.length > 0) {
-    keyValueStorage.items.set(
-      'persist:settings',
-      JSON.stringify(Object.fromEntries(storedSettings)),
-    );
+  if (settings) {
+    keyValueStorage.items.set('persist:settings', serializeSettings(settings));
   }
   return {
     hardware: structuredClone(hardwareFixtures[fixture]),
