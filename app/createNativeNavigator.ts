@@ -1,9 +1,10 @@
 import {Navigation, type Layout} from 'react-native-navigation';
+import {waitWithTimeout} from '../helpers/waitWithTimeout';
 import type {Navigator, Route, ScreenName} from '../services/Navigator';
 import {defaultOptions, presentationOptions} from './navigationOptions';
 import {presentations} from './presentations';
 
-export type NativeNavigator = Navigator & {
+type NativeNavigator = Navigator & {
   /** Shows `Home` in each new native window. `onScreenClosed` reports every close, whatever its cause. */
   start(onScreenClosed: (name: ScreenName) => void): void;
 };
@@ -15,8 +16,10 @@ const COMMAND_TIMEOUT_MS = 3000;
 
 function waitForCommand(command: Promise<unknown>): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, COMMAND_TIMEOUT_MS);
-    command.then(() => resolve(), reject).finally(() => clearTimeout(timer));
+    waitWithTimeout(command, COMMAND_TIMEOUT_MS, resolve).then(
+      () => resolve(),
+      reject,
+    );
   });
 }
 

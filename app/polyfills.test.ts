@@ -22,7 +22,7 @@ beforeAll(() => {
   });
 });
 
-it.each([
+test.each([
   [1, '1 take'],
   [2, '2 takes'],
   [1200, '1,200 takes'],
@@ -33,7 +33,7 @@ it.each([
   );
 });
 
-it('formats a number argument with the Intl of Hermes', () => {
+test('formats a number argument with the Intl of Hermes', () => {
   const message = {id: 'size', defaultMessage: '{size, number}'};
   expect(intl.formatMessage(message, {size: 65536})).toBe('65,536');
 });

@@ -9,7 +9,7 @@ import {Settings} from '../views/settings/Settings';
 import {UnsavedTakes} from '../views/unsaved-takes/UnsavedTakes';
 import {Home} from './Home';
 
-export type ScreenComponents = {
+type ScreenComponents = {
   [Name in ScreenName]: ComponentType<ScreenParams[Name]>;
 };
 

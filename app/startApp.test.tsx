@@ -6,10 +6,8 @@ import {
   VISIBLE_SCREEN_TEST_ID,
 } from 'react-native-navigation/Mock';
 import {closeScreen, openScreen, selectRoutes} from '../store/navigation';
-import {
-  createFakeDevice,
-  createFakeServices,
-} from '../test/fakes/createFakeDevice';
+import {createFakeDevice} from '../test/fakes/createFakeDevice';
+import {createFakeServices} from '../test/fakes/createFakeServices';
 import {advanceTime, pressControl, runAction} from '../test/launchApp';
 import {startApp} from './startApp';
 
@@ -67,12 +65,12 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('launches into the Recorder', async () => {
+test('launches into the Recorder', async () => {
   await launchApp();
   expect(queryRecordButton()).toBeOnTheScreen();
 });
 
-it('pushes Settings', async () => {
+test('pushes Settings', async () => {
   await launchApp();
   await pressControl('Settings');
   expect(
@@ -80,7 +78,7 @@ it('pushes Settings', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a sheet on a transparent background', async () => {
+test('shows a sheet on a transparent background', async () => {
   await launchApp();
   await dispatchAction(openScreen(LATEST_TAKE));
   expect(getLastComponent(showModal).options).toMatchObject({
@@ -89,7 +87,7 @@ it('shows a sheet on a transparent background', async () => {
   });
 });
 
-it('hides the status bar over the Player', async () => {
+test('hides the status bar over the Player', async () => {
   await launchApp();
   await dispatchAction(openScreen(PLAYER));
   expect(getLastComponent(showModal).options.statusBar).toEqual({
@@ -97,13 +95,13 @@ it('hides the status bar over the Player', async () => {
   });
 });
 
-it('hides a covered screen from screen readers', async () => {
+test('hides a covered screen from screen readers', async () => {
   await launchApp();
   await dispatchAction(openScreen(PAYWALL));
   expect(screen.queryByRole('button', {name: 'Record'})).toBeNull();
 });
 
-it.each([SETTINGS, PAYWALL, LATEST_TAKE])(
+test.each([SETTINGS, PAYWALL, LATEST_TAKE])(
   'returns to the Recorder when $name closes',
   async route => {
     await launchApp();
@@ -114,14 +112,14 @@ it.each([SETTINGS, PAYWALL, LATEST_TAKE])(
   },
 );
 
-it('notices a screen that the system pops', async () => {
+test('notices a screen that the system pops', async () => {
   await launchApp();
   await dispatchAction(openScreen(SETTINGS));
   await runAction(() => Navigation.pop(getLastComponent(push).id));
   expect(getScreenNames()).toEqual([]);
 });
 
-it('notices a modal that the system dismisses', async () => {
+test('notices a modal that the system dismisses', async () => {
   await launchApp();
   await dispatchAction(openScreen(PAYWALL));
   await runAction(() =>
@@ -130,7 +128,7 @@ it('notices a modal that the system dismisses', async () => {
   expect(getScreenNames()).toEqual([]);
 });
 
-it('notices a close whose view stays mounted', async () => {
+test('notices a close whose view stays mounted', async () => {
   await launchApp();
   await dispatchAction(openScreen(PAYWALL));
   jest.spyOn(Navigation, 'dismissModal').mockResolvedValue('');
@@ -139,16 +137,19 @@ it('notices a close whose view stays mounted', async () => {
   expect(getVisibleScreen().queryAllByRole('button')).toEqual([]);
 });
 
-it.each([SETTINGS, LATEST_TAKE])('closes $name under a modal', async route => {
-  await launchApp();
-  await dispatchAction(openScreen(route));
-  await dispatchAction(openScreen(PAYWALL));
-  await dispatchAction(closeScreen(route.name));
-  expect(getScreenNames()).toEqual(['Paywall']);
-  expect(queryRecordButton()).toBeNull();
-});
+test.each([SETTINGS, LATEST_TAKE])(
+  'closes $name under a modal',
+  async route => {
+    await launchApp();
+    await dispatchAction(openScreen(route));
+    await dispatchAction(openScreen(PAYWALL));
+    await dispatchAction(closeScreen(route.name));
+    expect(getScreenNames()).toEqual(['Paywall']);
+    expect(queryRecordButton()).toBeNull();
+  },
+);
 
-it('closes a screen once after a double tap', async () => {
+test('closes a screen once after a double tap', async () => {
   await launchApp();
   await dispatchAction(openScreen(SETTINGS));
   const pop = jest.spyOn(Navigation, 'pop');
@@ -159,7 +160,7 @@ it('closes a screen once after a double tap', async () => {
   expect(pop).toHaveBeenCalledTimes(1);
 });
 
-it('holds a screen back until the root is set', async () => {
+test('holds a screen back until the root is set', async () => {
   runEntryPoint();
   await dispatchAction(openScreen(PAYWALL));
   expect(showModal).not.toHaveBeenCalled();
@@ -168,7 +169,7 @@ it('holds a screen back until the root is set', async () => {
   expect(queryRecordButton()).toBeNull();
 });
 
-it('returns to the Recorder when the activity is recreated', async () => {
+test('returns to the Recorder when the activity is recreated', async () => {
   await launchApp();
   await dispatchAction(openScreen(SETTINGS));
   await runAction(emitAppLaunched);
@@ -176,7 +177,7 @@ it('returns to the Recorder when the activity is recreated', async () => {
   expect(queryRecordButton()).toBeOnTheScreen();
 });
 
-it('reopens a screen that was requested while no activity existed', async () => {
+test('reopens a screen that was requested while no activity existed', async () => {
   await launchApp();
   showModal.mockReturnValueOnce(new Promise(() => {}));
   await dispatchAction(openScreen(PAYWALL));
@@ -187,7 +188,7 @@ it('reopens a screen that was requested while no activity existed', async () => 
   expect(queryRecordButton()).toBeNull();
 });
 
-it('opens screens after an activity was destroyed before its root was set', async () => {
+test('opens screens after an activity was destroyed before its root was set', async () => {
   await launchApp();
   jest.spyOn(Navigation, 'setRoot').mockReturnValueOnce(new Promise(() => {}));
   await runAction(emitAppLaunched);

@@ -10,7 +10,7 @@ export const MANUAL_CONTROLS: ManualControl[] = [
 ];
 
 /** Maps a control's values to the evenly spaced ticks of a ruler. */
-export type ControlScale = {
+type ControlScale = {
   toTick(value: number): number;
   fromTick(tick: number): number;
   ticksPerDetent: number;

@@ -13,7 +13,7 @@ import type {FieldSchemas} from './validation';
 export const TIMELAPSE_INTERVAL_RANGE_SEC = {min: 0.5, max: 10};
 export const COUNTDOWNS_SEC = [0, 3, 10] as const;
 
-export type CountdownSec = (typeof COUNTDOWNS_SEC)[number];
+type CountdownSec = (typeof COUNTDOWNS_SEC)[number];
 export type DualLayout = 'split' | 'pictureInPicture';
 
 export type Settings = FormatSettings & {

@@ -1,21 +1,21 @@
 import type {Schema} from 'yup';
 
-export type FieldSchemas<Record> = {
-  [Field in keyof Record]?: Schema<Record[Field]>;
+export type FieldSchemas<Fields> = {
+  [Field in keyof Fields]?: Schema<Fields[Field]>;
 };
 
 /** Returns the fields of `stored` that pass their own schema, so that one invalid field loses no other. */
-export function pickValidFields<Record>(
-  schemas: FieldSchemas<Record>,
+export function pickValidFields<Fields>(
+  schemas: FieldSchemas<Fields>,
   stored: object,
-): Partial<Record> {
+): Partial<Fields> {
   const schemaByField = new Map<string, Schema | undefined>(
     Object.entries(schemas),
   );
   const validEntries = Object.entries(stored).filter(([field, value]) =>
     schemaByField.get(field)?.isValidSync(value, {strict: true}),
   );
-  return Object.fromEntries(validEntries) as Partial<Record>;
+  return Object.fromEntries(validEntries) as Partial<Fields>;
 }
 
 /** Returns undefined for malformed JSON. */

@@ -2,9 +2,10 @@ import {createCoalescedTask} from './createCoalescedTask';
 
 export const RETRY_DELAY_MS = 10_000;
 
-/** Like `createCoalescedTask`, but a run that rejects is repeated after `RETRY_DELAY_MS`. The trigger never rejects. */
+/** Like `createCoalescedTask`, but a run that rejects is repeated after `getDelayMs()`. The trigger never rejects. */
 export function createRetryingTask(
   task: () => Promise<void>,
+  getDelayMs: () => number = () => RETRY_DELAY_MS,
 ): () => Promise<void> {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   const trigger = createCoalescedTask(async () => {
@@ -12,7 +13,7 @@ export function createRetryingTask(
     try {
       await task();
     } catch {
-      retryTimer = setTimeout(trigger, RETRY_DELAY_MS);
+      retryTimer = setTimeout(trigger, getDelayMs());
     }
   });
   return trigger;

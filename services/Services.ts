@@ -15,7 +15,7 @@ import type {ShareSheet} from './ShareSheet';
 import type {Telemetry} from './Telemetry';
 import type {VideoPlayerProps} from './VideoPlayer';
 
-export type AppInfo = {version: string; defaultContainer: Container};
+type AppInfo = {version: string; defaultContainer: Container};
 
 export type Services = {
   appInfo: AppInfo;

@@ -9,7 +9,7 @@ const SILENCE_THRESHOLD_DB = -70;
 
 const SILENCE_TIMEOUT_MS = 5000;
 
-export type AudioState = {level: AudioLevel | null; isSilent: boolean};
+type AudioState = {level: AudioLevel | null; isSilent: boolean};
 
 const initialState: AudioState = {level: null, isSilent: false};
 

@@ -3,7 +3,7 @@ import type {Route, ScreenName} from '../services/Navigator';
 import type {AppThunk, RootState} from './types';
 
 /** The screens above `Home`, lowest first. */
-export type NavigationState = {routes: Route[]};
+type NavigationState = {routes: Route[]};
 
 const initialState: NavigationState = {routes: []};
 

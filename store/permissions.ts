@@ -2,14 +2,13 @@ import {createSlice, type PayloadAction, type Reducer} from '@reduxjs/toolkit';
 import {boolean} from 'yup';
 import type {PermissionName, PermissionStatus} from '../services/Permissions';
 import type {Services} from '../services/Services';
-import {addAppListener} from './listeners';
 import {persistFields} from './persistence';
-import {appForegrounded, appLaunched} from './system';
+import {appLaunched, watchForeground} from './system';
 import type {AppThunk, RootState} from './types';
 
 export type PermissionStatuses = Record<PermissionName, PermissionStatus>;
 
-export type PermissionsState = {
+type PermissionsState = {
   statuses: PermissionStatuses;
   hasCompletedGate: boolean;
   isGateVisible: boolean;
@@ -115,11 +114,6 @@ export function openSystemSettings(): AppThunk<Promise<void>> {
 
 export function watchPermissions(): AppThunk {
   return dispatch => {
-    dispatch(
-      addAppListener({
-        actionCreator: appForegrounded,
-        effect: () => dispatch(refreshPermissions()),
-      }),
-    );
+    dispatch(watchForeground(() => dispatch(refreshPermissions())));
   };
 }

@@ -4,7 +4,7 @@ import {selectCurrentPlan} from './camera/selectors';
 import {recordingProgressed, selectIsTakeActive} from './recording/slice';
 import type {AppThunk, RootState} from './types';
 
-export type StorageState = {freeBytes: number | null};
+type StorageState = {freeBytes: number | null};
 
 const initialState: StorageState = {freeBytes: null};
 

@@ -1,7 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {addAppListener} from './listeners';
 import type {AppThunk, RootState} from './types';
 
-export type SystemState = {
+type SystemState = {
   /** True once the stored state and the permissions are known. */
   isLaunched: boolean;
   isForeground: boolean;
@@ -34,12 +35,9 @@ export const systemSlice = createSlice({
   },
 });
 
-export const {
-  appLaunched,
-  appForegrounded,
-  appBackgrounded,
-  connectionChanged,
-} = systemSlice.actions;
+const {appForegrounded, appBackgrounded, connectionChanged} =
+  systemSlice.actions;
+export const {appLaunched} = systemSlice.actions;
 
 export function watchSystem(): AppThunk {
   return (dispatch, _getState, {appLifecycle, network}) => {
@@ -49,6 +47,13 @@ export function watchSystem(): AppThunk {
     network.addConnectionListener(isOnline =>
       dispatch(connectionChanged(isOnline)),
     );
+  };
+}
+
+/** Calls `effect` each time the app becomes active again, which includes the end of a system overlay. */
+export function watchForeground(effect: () => void | Promise<void>): AppThunk {
+  return dispatch => {
+    dispatch(addAppListener({actionCreator: appForegrounded, effect}));
   };
 }
 

@@ -10,6 +10,7 @@ export type ToastCode =
   | 'camera/torchBackOnly'
   | 'takes/saved'
   | 'takes/shareFailed'
+  | 'takes/openFailed'
   | 'takes/filesMissing'
   | 'takes/clipUnreadable'
   | 'lut/missing'
@@ -27,7 +28,6 @@ export type ToastCode =
   | 'recording/startFailed'
   | 'recording/stopFailed'
   | 'recording/noFrames'
-  | 'takes/openFailed'
   | 'recording/lockedDuringTake';
 
 export type Toast =
@@ -38,7 +38,7 @@ export type Toast =
       format: EffectiveFormat;
     };
 
-export type ToastState = {current: Toast | null};
+type ToastState = {current: Toast | null};
 
 const initialState: ToastState = {current: null};
 

@@ -1,8 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {StackNavigator} from '../dev/StackNavigator';
-import {createAppStore} from '../store/store';
-import {createFakeDevice, createFakeServices} from './fakes/createFakeDevice';
+import {createFakeDevice} from './fakes/createFakeDevice';
+import {startProcess} from './startProcess';
 
 const INSETS = {top: 47, bottom: 34, left: 0, right: 0};
 
@@ -24,18 +24,12 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await advanceTime();
 }
 
-/**
- * Starts the whole app on `device`, with fake timers. Calling it again with the
- * same device stands for a killed process and a relaunch.
- */
+/** Like `startProcess`, and renders the whole app. */
 export async function launchApp(
   device = createFakeDevice(),
-  prepareServices = _services => {},
+  prepareServices = undefined,
 ) {
-  jest.useFakeTimers({now: Date.now()});
-  const services = createFakeServices(device);
-  prepareServices(services);
-  const store = createAppStore(services);
+  const {services, store} = startProcess(device, prepareServices);
   render(
     <SafeAreaInsetsContext value={INSETS}>
       <StackNavigator

@@ -2,28 +2,22 @@ import {parseTakeIndex, TAKE_INDEX_KEY} from '../domain/take/takeIndex';
 import {getFileName} from '../domain/take/takePaths';
 import {selectRoutes} from '../store/navigation';
 import {startRecording, stopRecording} from '../store/recording/thunks';
-import {createAppStore} from '../store/store';
 import {selectTakeById, selectTakes} from '../store/takes/selectors';
 import {selectToast} from '../store/toast';
-import {createFakeDevice, createFakeServices} from './fakes/createFakeDevice';
+import {createFakeDevice} from './fakes/createFakeDevice';
+import {startProcess} from './startProcess';
 
 /** Advances the fake timers and runs the promises that follow. */
 export async function settleStore(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
-/**
- * Starts the store on `device` without rendering, with fake timers. Calling it
- * again with the same device stands for a killed process and a relaunch.
- */
+/** Like `startProcess`, and waits for the launch. Nothing is rendered. */
 export async function launchStore(
   device = createFakeDevice(),
-  prepareServices = _services => {},
+  prepareServices = undefined,
 ) {
-  jest.useFakeTimers({now: Date.now()});
-  const services = createFakeServices(device);
-  prepareServices(services);
-  const store = createAppStore(services);
+  const {services, store} = startProcess(device, prepareServices);
   await settleStore();
   const app = {
     ...services,

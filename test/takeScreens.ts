@@ -1,6 +1,6 @@
 import {getFileName} from '../domain/take/takePaths';
-import {createDeferred} from './createDeferred';
 import {createFakeDevice} from './fakes/createFakeDevice';
+import {suspendCalls} from './fakes/serviceFaults';
 import {launchApp, pressControl, recordTake, runAction} from './launchApp';
 
 export const PHOTOS_DENIED = {permissions: {photos: 'denied'}};
@@ -43,10 +43,8 @@ export async function relaunchDuringTake(unreadableClipIndexes = []) {
 
 /** Holds every save to Photos until the returned function is called. */
 export function suspendSaves({photoLibrary}) {
-  const {promise, resolve} = createDeferred();
-  const {saveVideo} = photoLibrary;
-  photoLibrary.saveVideo = path => promise.then(() => saveVideo(path));
-  return () => runAction(resolve);
+  const resumeSaves = suspendCalls(photoLibrary, 'saveVideo');
+  return () => runAction(resumeSaves);
 }
 
 export function getSharedPaths({shareSheet}) {

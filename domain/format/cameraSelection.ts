@@ -20,7 +20,7 @@ export type CameraSelection = {
   concurrentSet: ConcurrentCameraSet | null;
 };
 
-export type CameraRequest = Pick<
+type CameraRequest = Pick<
   FormatSettings,
   'lastMode' | 'lastCamera' | 'isFrontBackSwapped'
 >;

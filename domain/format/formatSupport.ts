@@ -11,7 +11,7 @@ import {
   type SessionCandidate,
 } from './types';
 
-export type FormatSupport = {
+type FormatSupport = {
   resolutions: readonly Resolution[];
   frameRates: readonly FrameRate[];
   /** Per clip. */

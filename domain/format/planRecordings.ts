@@ -27,7 +27,7 @@ import {getWatermarkRect} from './watermark';
 
 export const CENTERED_CROP_OFFSET = 0.5;
 
-export type RecordingInput = {
+type RecordingInput = {
   candidate: SessionCandidate;
   /** The sizes that `configureSession` delivered, or null to assume the sizes of the formats. */
   streamSizes: Size[] | null;

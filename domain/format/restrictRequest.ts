@@ -1,5 +1,6 @@
 import type {HardwareInfo} from 'bothways-recorder';
-import {getLockedFeature, type TierOption} from '../entitlement/tierRules';
+import {getLockedFeature} from '../entitlement/tierRules';
+import {getTierOverrides} from '../entitlement/tierSettings';
 import type {CameraSelection} from './cameraSelection';
 import {findLogProfile} from './deviceCapabilities';
 import type {
@@ -14,7 +15,7 @@ export type PlannerInput = {
   isPro: boolean;
 };
 
-export type RestrictedRequest = {
+type RestrictedRequest = {
   request: FormatRequest;
   reasons: DowngradeReason[];
 };
@@ -44,8 +45,7 @@ export function restrictRequest(
   const request = {...input.request};
   const reasons: DowngradeReason[] = [];
   const {mode} = selection;
-  const isLocked = (option: TierOption): boolean =>
-    getLockedFeature(option, input.isPro) !== null;
+  const tierOverrides = getTierOverrides(request, input.isPro);
   const isFrontCamera = selection.cameras[0]?.camera.lens === 'front';
   const isHot = ['serious', 'critical'].includes(input.hardware.thermalState);
 
@@ -55,19 +55,22 @@ export function restrictRequest(
   if (mode === 'single' && isFrontCamera !== (request.lastCamera === 'front')) {
     reasons.push('camera/hardware');
   }
-  if (isLocked({kind: 'resolution', resolution: request.resolution})) {
-    request.resolution = '1080p';
+  if (tierOverrides.resolution) {
+    request.resolution = tierOverrides.resolution;
     reasons.push('resolution/tier');
   }
   if (request.resolution === '4k' && mode !== 'single' && isHot) {
     request.resolution = '1080p';
     reasons.push('resolution/thermal');
   }
-  if (isLocked({kind: 'bitratePreset', preset: request.bitratePreset})) {
-    request.bitratePreset = 'standard';
+  if (tierOverrides.bitratePreset) {
+    request.bitratePreset = tierOverrides.bitratePreset;
     reasons.push('bitratePreset/tier');
   }
-  if (request.isTimelapse && isLocked({kind: 'timelapse', mode})) {
+  if (
+    request.isTimelapse &&
+    getLockedFeature({kind: 'timelapse', mode}, input.isPro)
+  ) {
     request.isTimelapse = false;
     reasons.push('timelapse/tier');
   }

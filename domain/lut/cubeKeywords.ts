@@ -19,7 +19,7 @@ const ARGUMENT_COUNTS = {
   LUT_OUT_VIDEO_RANGE: 0,
 };
 
-export type Keyword = keyof typeof ARGUMENT_COUNTS;
+type Keyword = keyof typeof ARGUMENT_COUNTS;
 export type Declarations = Partial<
   Record<Keyword, {values: number[]; lineNumber: number}>
 >;

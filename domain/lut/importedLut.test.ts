@@ -18,24 +18,24 @@ beforeAll(async () => {
 const readEntry = profile =>
   readLutFile(logFileText, profile).slice(ENTRY_INDEX, ENTRY_INDEX + 3);
 
-it('gives a log LUT Apple Log footage unchanged', () => {
+test('gives a log LUT Apple Log footage unchanged', () => {
   expectClose(readEntry('appleLog'), [0.25, 0.5, 0.75]);
 });
 
-it('gives a log LUT HLG footage as Apple Log', () => {
+test('gives a log LUT HLG footage as Apple Log', () => {
   expectClose(readEntry('hlg'), [0.3939, 0.5544, 0.6946], 3);
 });
 
-it('gives a LUT for normal video BT.709', () => {
+test('gives a LUT for normal video BT.709', () => {
   expectClose(applyCubeLut(GREY, identity, 'video'), [0.409, 0.409, 0.409]);
 });
 
-it('clamps the output for the renderer', async () => {
+test('clamps the output for the renderer', async () => {
   const lut = await parseCubeLut(createCubeText(2, () => [-1, 0.5, 2]));
   expectClose(applyCubeLut(GREY, lut, 'log'), [0, 0.5, 1]);
 });
 
-it.each([
+test.each([
   ['is truncated', text => text.slice(0, 1000)],
   ['has another version', text => text.replace('"version":1', '"version":2')],
   ['has an extra value', text => text.replace('[', '[0,')],

@@ -7,7 +7,7 @@ import {LOG_CURVES} from './transferCurves';
 
 const GREY = [0.18, 0.18, 0.18];
 
-it('builds 33³ triples with red changing fastest', async () => {
+test('builds 33³ triples with red changing fastest', async () => {
   const table = await buildTable('hlg', pixels =>
     pixels.map(LOG_CURVES.hlg.encode),
   );
@@ -16,7 +16,7 @@ it('builds 33³ triples with red changing fastest', async () => {
   expectClose(table.slice(index, index + 3), [0.25, 0.5, 0.75]);
 });
 
-it.each([
+test.each([
   ['appleLog', 1],
   ['hlg', -1],
 ])(
@@ -30,26 +30,26 @@ it.each([
   },
 );
 
-it('renders middle grey as BT.709 does with Natural', () => {
+test('renders middle grey as BT.709 does with Natural', () => {
   expectClose(applyPreset(GREY, 'natural'), [0.409, 0.409, 0.409]);
 });
 
-it('converts BT.2020 primaries with Natural', () => {
+test('converts BT.2020 primaries with Natural', () => {
   const bt709Red = [0.6274, 0.0691, 0.0164].map(value => value * 0.18);
   expectClose(applyPreset(bt709Red, 'natural'), [0.409, 0, 0]);
 });
 
-it('restores a BT.709 picture from its scene with Natural', () => {
+test('restores a BT.709 picture from its scene with Natural', () => {
   const picture = [0.85, 0.28, 0.18, 0.05, 0.5, 0.95];
   expectClose(applyPreset(convertBt709ToLinear(picture), 'natural'), picture);
 });
 
-it('tints grey towards red with Warm', () => {
+test('tints grey towards red with Warm', () => {
   const [red, , blue] = applyPreset(GREY, 'warm');
   expect(red - blue).toBeGreaterThan(0.05);
 });
 
-it('leaves no colour with Mono', () => {
+test('leaves no colour with Mono', () => {
   const [red, green, blue] = applyPreset([0.5, 0.1, 0.2], 'mono');
   expect([green, blue]).toEqual([red, red]);
 });

@@ -11,7 +11,7 @@ const CLEAN = createCubeText(2, ([red, green, blue]) => [
 const ROWS = CLEAN.slice(CLEAN.indexOf('\n') + 1);
 
 describe('a file as tools and editors save it', () => {
-  it.each([
+  test.each([
     ['a BOM', `\uFEFF${CLEAN}`],
     ['CRLF', CLEAN.replaceAll('\n', '\r\n')],
     ['CR', CLEAN.replaceAll('\n', '\r')],
@@ -36,7 +36,7 @@ describe('a file as tools and editors save it', () => {
   });
 });
 
-it('reads each number as Number does', async () => {
+test('reads each number as Number does', async () => {
   const token = fc
     .tuple(fc.double({min: -1e6, max: 1e6, noNaN: true}), fc.nat(18))
     .chain(([value, digits]) =>
@@ -51,7 +51,7 @@ it('reads each number as Number does', async () => {
   );
 });
 
-it.each([
+test.each([
   ['both sizes first', `LUT_3D_SIZE 2\nLUT_1D_SIZE 2\n1 1 1\n0 0 0\n${ROWS}`],
   ['each size before its rows', `LUT_1D_SIZE 2\n1 1 1\n0 0 0\n${CLEAN}`],
 ])('reads a shaper with %s', async (_layout, text) => {
@@ -60,7 +60,7 @@ it.each([
 });
 
 describe('a malformed file', () => {
-  it.each([
+  test.each([
     ['cube/empty', 1, '\n# comment\n'],
     ['cube/missingSize', 2, `TITLE "x"\n${ROWS}`],
     ['cube/missingSize', 1, 'Dear diary'],
@@ -94,7 +94,7 @@ describe('a malformed file', () => {
   });
 });
 
-it('refuses a text over 20 MB without reading it', async () => {
+test('refuses a text over 20 MB without reading it', async () => {
   const onProgress = jest.fn();
   await expect(
     parseCubeLut(CLEAN.padEnd(20_000_001), onProgress),
@@ -102,7 +102,7 @@ it('refuses a text over 20 MB without reading it', async () => {
   expect(onProgress).not.toHaveBeenCalled();
 });
 
-it('reports progress in steps up to 1', async () => {
+test('reports progress in steps up to 1', async () => {
   const fractions = [];
   await parseCubeLut(createCubeText(25), async fraction => {
     fractions.push(fraction);
@@ -115,7 +115,7 @@ it('reports progress in steps up to 1', async () => {
   ]);
 });
 
-it.each(['1.#QNAN0', '-1.#IND00', '1.#INF00'])(
+test.each(['1.#QNAN0', '-1.#IND00', '1.#INF00'])(
   'refuses %s at the end of a row',
   async token => {
     await expect(

@@ -1,7 +1,7 @@
 import thumbnail from '../../assets/lutThumbnail.json';
 import {createThumbnailPalette, createThumbnailUri} from './thumbnail';
 
-it('reproduces the PNG and its checksum from its own palette', () => {
+test('reproduces the PNG and its checksum from its own palette', () => {
   const png = Buffer.from(thumbnail.base64Png, 'base64');
   const offset = png.indexOf('PLTE') + 4;
   const palette = png.toString('base64', offset, offset + 768);
@@ -10,7 +10,7 @@ it('reproduces the PNG and its checksum from its own palette', () => {
   );
 });
 
-it('stores the clamped output of the transform as bytes', () => {
+test('stores the clamped output of the transform as bytes', () => {
   const palette = createThumbnailPalette(pixels =>
     pixels.map((_, index) => [-1, 0.2, 2][index % 3]),
   );

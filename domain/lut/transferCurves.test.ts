@@ -2,7 +2,7 @@ import {BT709_CURVE, LOG_CURVES} from './transferCurves';
 
 const CURVES = {...LOG_CURVES, bt709: BT709_CURVE};
 
-it.each([
+test.each([
   ['appleLog', 0, 0.150476],
   ['appleLog', 0.18, 0.488272],
   ['appleLog', 0.9, 0.681687],
@@ -16,14 +16,14 @@ it.each([
   expect(CURVES[name].encode(linear)).toBeCloseTo(signal, 5);
 });
 
-it.each(Object.keys(CURVES))('%s decodes what it encodes', name => {
+test.each(Object.keys(CURVES))('%s decodes what it encodes', name => {
   const {encode, decode} = CURVES[name];
   for (const linear of [0, 0.005, 0.05, 0.18, 0.6, 1, 3.5]) {
     expect(decode(encode(linear))).toBeCloseTo(linear, 6);
   }
 });
 
-it('rolls highlights off without clipping them', () => {
+test('rolls highlights off without clipping them', () => {
   expect(BT709_CURVE.encode(6)).toBeLessThan(BT709_CURVE.encode(12));
   expect(BT709_CURVE.encode(12)).toBeCloseTo(0.99, 2);
 });

@@ -1,7 +1,7 @@
 import type {LogProfile} from 'bothways-recorder';
 
 /** Converts one channel between a signal and scene-linear light, in which middle grey is 0.18 and diffuse white is 1. */
-export type TransferCurve = {
+type TransferCurve = {
   encode(linear: number): number;
   decode(signal: number): number;
 };

@@ -10,7 +10,7 @@ import {
 import {getUsableClips, MISSING_ENTRY_CODE} from './takeQueries';
 import type {Clip, Take} from './types';
 
-export type TakeFile = {name: string; sizeBytes: number};
+type TakeFile = {name: string; sizeBytes: number};
 
 /** Finalized clips are included, because both files are cut to their common end. */
 export function getClipsToFinalize(take: Take): Clip[] {

@@ -22,12 +22,12 @@ import {CLIP_FILE_STATES, TAKE_STATES, type Clip, type Take} from './types';
 export const TAKE_INDEX_KEY = 'takeIndex';
 const SCHEMA_VERSION = 1;
 
-const flag = boolean().required();
-const quantity = number().min(0).required();
-const codec = string()
+const flagSchema = boolean().required();
+const quantitySchema = number().min(0).required();
+const codecSchema = string()
   .oneOf(['hevc', 'h264'] as const)
   .required();
-const timestamp = string().test(
+const timestampSchema = string().test(
   'timestamp',
   text => typeof text !== 'string' || Number.isFinite(Date.parse(text)),
 );
@@ -41,9 +41,9 @@ const formatSchemas: Required<FieldSchemas<EffectiveFormat>> = {
   resolution: string().oneOf(RESOLUTIONS).required(),
   fps: mixed<EffectiveFormat['fps']>().oneOf(FRAME_RATES).required(),
   bitratePreset: string().oneOf(BITRATE_PRESETS).required(),
-  bitrateBps: quantity,
+  bitrateBps: quantitySchema,
   container: string().oneOf(CONTAINERS).required(),
-  codec,
+  codec: codecSchema,
   downgradeReason: string<DowngradeReason>().nullable().defined(),
 };
 
@@ -56,30 +56,30 @@ const clipSchemas: FieldSchemas<Clip> = {
     .required()
     .test('fileName', (uri = '') => FILE_NAME_PATTERN.test(getFileName(uri))),
   fileState: string().oneOf(CLIP_FILE_STATES).required(),
-  hasThumbnail: flag,
+  hasThumbnail: flagSchema,
   photoAssetId: string().nullable().defined(),
-  width: quantity,
-  height: quantity,
-  fps: quantity,
-  bitrateBps: quantity,
-  sizeBytes: quantity,
-  durationMs: quantity,
-  codec,
-  log: flag,
+  width: quantitySchema,
+  height: quantitySchema,
+  fps: quantitySchema,
+  bitrateBps: quantitySchema,
+  sizeBytes: quantitySchema,
+  durationMs: quantitySchema,
+  codec: codecSchema,
+  log: flagSchema,
 };
 
 const takeSchemas: FieldSchemas<Take> = {
-  createdAt: timestamp.required(),
+  createdAt: timestampSchema.required(),
   mode: string().oneOf(CAPTURE_MODES).required(),
-  timelapse: flag,
-  durationMs: quantity,
+  timelapse: flagSchema,
+  durationMs: quantitySchema,
   frameCount: number().min(0).nullable().defined(),
-  droppedFrameCount: quantity,
+  droppedFrameCount: quantitySchema,
   state: string().oneOf(TAKE_STATES).required(),
-  watermarked: flag,
+  watermarked: flagSchema,
   errorCode: string().nullable().defined(),
-  retainUntil: timestamp.nullable().defined(),
-  deleteAfter: timestamp.nullable().defined(),
+  retainUntil: timestampSchema.nullable().defined(),
+  deleteAfter: timestampSchema.nullable().defined(),
 };
 
 function toRecord(value: unknown): Record<string, unknown> {

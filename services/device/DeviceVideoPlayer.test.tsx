@@ -18,27 +18,27 @@ function renderPlayer(props = {}) {
   return screen.getByTestId('video').props;
 }
 
-it('leaves the audio session to the recorder', () => {
+test('leaves the audio session to the recorder', () => {
   expect(renderPlayer().disableAudioSessionManagement).toBe(true);
 });
 
-it('reports the duration in milliseconds', () => {
+test('reports the duration in milliseconds', () => {
   const onLoad = jest.fn();
   renderPlayer({onLoad}).onLoad({duration: 12.5, currentTime: 0});
   expect(onLoad).toHaveBeenCalledWith(12_500);
 });
 
-it('reports the position in milliseconds', () => {
+test('reports the position in milliseconds', () => {
   const onProgress = jest.fn();
   renderPlayer({onProgress}).onProgress({currentTime: 1.25});
   expect(onProgress).toHaveBeenCalledWith(1250);
 });
 
-it('asks for the position ten times a second', () => {
+test('asks for the position ten times a second', () => {
   expect(renderPlayer().progressUpdateInterval).toBe(100);
 });
 
-it('seeks in seconds', () => {
+test('seeks in seconds', () => {
   const ref = createRef();
   renderPlayer({ref});
   ref.current.seekTo(2500);

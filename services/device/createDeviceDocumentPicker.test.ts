@@ -27,53 +27,53 @@ beforeEach(() => {
   fileSystem.readText.mockImplementation(async path => `text of ${path}`);
 });
 
-it('offers every file type, as a copy', async () => {
+test('offers every file type, as a copy', async () => {
   await pickDocument();
   expect(pick).toHaveBeenCalledWith({mode: 'import'});
 });
 
-it('reports the name and the size', async () => {
+test('reports the name and the size', async () => {
   expect(await pickDocument()).toMatchObject({
     name: 'Teal.cube',
     sizeBytes: 900,
   });
 });
 
-it('copies nothing before the text is needed', async () => {
+test('copies nothing before the text is needed', async () => {
   await pickDocument();
   expect(keepLocalCopy).not.toHaveBeenCalled();
 });
 
-it('resolves with null when the user cancels', async () => {
+test('resolves with null when the user cancels', async () => {
   jest.mocked(pick).mockRejectedValue({code: 'OPERATION_CANCELED'});
   expect(await pickDocument()).toBeNull();
 });
 
-it('rejects when the picker fails', async () => {
+test('rejects when the picker fails', async () => {
   jest.mocked(pick).mockRejectedValue({code: 'NULL_PRESENTER'});
   await expect(pickDocument()).rejects.toEqual({code: 'NULL_PRESENTER'});
 });
 
-it('reads a content URI through a local copy', async () => {
+test('reads a content URI through a local copy', async () => {
   const document = await pickDocument();
   expect(await document.readText(900)).toBe('text of /c d/1/document');
 });
 
-it('can read again after iOS has moved the file', async () => {
+test('can read again after iOS has moved the file', async () => {
   const document = await pickDocument();
   await document.readText(900);
   jest.mocked(keepLocalCopy).mockRejectedValue(new Error('no such file'));
   expect(await document.readText(900)).toBe('text of /c d/1/document');
 });
 
-it('removes the copy even if reading fails', async () => {
+test('removes the copy even if reading fails', async () => {
   fileSystem.readText.mockRejectedValue(new Error('EUNSPECIFIED'));
   const document = await pickDocument();
   await expect(document.readText(900)).rejects.toThrow('EUNSPECIFIED');
   expect(fileSystem.remove).toHaveBeenCalledWith('/c d/1');
 });
 
-it('rejects when the library resolves with a failed copy', async () => {
+test('rejects when the library resolves with a failed copy', async () => {
   jest
     .mocked(keepLocalCopy)
     .mockResolvedValue([{status: 'error', sourceUri: uri, copyError: 'EIO'}]);
@@ -83,7 +83,7 @@ it('rejects when the library resolves with a failed copy', async () => {
   });
 });
 
-it('refuses a copy over the limit without reading it', async () => {
+test('refuses a copy over the limit without reading it', async () => {
   const document = await pickDocument();
   await expect(document.readText(899)).rejects.toMatchObject({
     code: 'document/tooLarge',

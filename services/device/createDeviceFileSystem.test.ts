@@ -25,17 +25,17 @@ afterEach(() => {
 });
 
 describe('getFreeBytes', () => {
-  it('reads the number that iOS reports', async () => {
+  test('reads the number that iOS reports', async () => {
     fs.df.mockResolvedValue({free: 5e9, total: 128e9});
     expect(await fileSystem.getFreeBytes()).toBe(5e9);
   });
 
-  it('reads a full iOS volume as 0', async () => {
+  test('reads a full iOS volume as 0', async () => {
     fs.df.mockResolvedValue({free: 0, total: 128e9});
     expect(await fileSystem.getFreeBytes()).toBe(0);
   });
 
-  it('reads the string that Android reports for internal storage', async () => {
+  test('reads the string that Android reports for internal storage', async () => {
     fs.df.mockResolvedValue({
       internal_free: '5000000000',
       internal_total: '128000000000',
@@ -47,7 +47,7 @@ describe('getFreeBytes', () => {
 });
 
 describe('createDirectory', () => {
-  it('accepts an existing directory', async () => {
+  test('accepts an existing directory', async () => {
     fs.mkdir.mockRejectedValue({code: 'EEXIST'});
     fs.isDir.mockResolvedValue(true);
     await expect(
@@ -55,7 +55,7 @@ describe('createDirectory', () => {
     ).resolves.toBeUndefined();
   });
 
-  it('rejects if a file has the path', async () => {
+  test('rejects if a file has the path', async () => {
     fs.mkdir.mockRejectedValue({code: 'EEXIST'});
     fs.isDir.mockResolvedValue(false);
     await expect(fileSystem.createDirectory('/documents/luts')).rejects.toEqual(
@@ -63,17 +63,17 @@ describe('createDirectory', () => {
     );
   });
 
-  it('excludes the takes directory from backup on iOS', async () => {
+  test('excludes the takes directory from backup on iOS', async () => {
     await fileSystem.createDirectory(`${fileSystem.takesDirectory}/take-1`);
     expect(ios.excludeFromBackupKey).toHaveBeenCalledWith('/documents/takes');
   });
 
-  it('leaves imported LUTs in the backup', async () => {
+  test('leaves imported LUTs in the backup', async () => {
     await fileSystem.createDirectory(fileSystem.lutsDirectory);
     expect(ios.excludeFromBackupKey).not.toHaveBeenCalled();
   });
 
-  it('makes no iOS call on Android', async () => {
+  test('makes no iOS call on Android', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     await fileSystem.createDirectory(`${fileSystem.takesDirectory}/take-1`);
     expect(ios.excludeFromBackupKey).not.toHaveBeenCalled();
@@ -83,7 +83,7 @@ describe('createDirectory', () => {
 describe('listDirectory', () => {
   const stat = {filename: 'a.mov', type: 'file', size: 42, lastModified: 7000};
 
-  it('describes each entry', async () => {
+  test('describes each entry', async () => {
     fs.ls.mockResolvedValue(['a.mov']);
     fs.stat.mockResolvedValue(stat);
     expect(await fileSystem.listDirectory('/take')).toEqual([
@@ -91,7 +91,7 @@ describe('listDirectory', () => {
     ]);
   });
 
-  it('skips a file that is removed during the listing', async () => {
+  test('skips a file that is removed during the listing', async () => {
     fs.ls.mockResolvedValue(['a.tmp', 'a.mov']);
     fs.stat.mockRejectedValueOnce(new Error('failed to stat path'));
     fs.stat.mockResolvedValueOnce(stat);
@@ -101,13 +101,13 @@ describe('listDirectory', () => {
     ]);
   });
 
-  it('finds no entries in a missing directory', async () => {
+  test('finds no entries in a missing directory', async () => {
     fs.ls.mockRejectedValue({code: 'ENOENT'});
     fs.exists.mockResolvedValue(false);
     expect(await fileSystem.listDirectory('/take')).toEqual([]);
   });
 
-  it('does not report an unreadable directory as empty', async () => {
+  test('does not report an unreadable directory as empty', async () => {
     fs.ls.mockRejectedValue({code: 'EUNSPECIFIED'});
     fs.exists.mockResolvedValue(true);
     await expect(fileSystem.listDirectory('/take')).rejects.toEqual({
@@ -121,12 +121,12 @@ describe('remove', () => {
     fs.unlink.mockRejectedValue(new Error("Failed to delete '/take'"));
   });
 
-  it('accepts a missing path, which Android rejects', async () => {
+  test('accepts a missing path, which Android rejects', async () => {
     fs.exists.mockResolvedValue(false);
     await expect(fileSystem.remove('/take')).resolves.toBeUndefined();
   });
 
-  it('rejects if the path remains', async () => {
+  test('rejects if the path remains', async () => {
     fs.exists.mockResolvedValue(true);
     await expect(fileSystem.remove('/take')).rejects.toThrow('Failed');
   });

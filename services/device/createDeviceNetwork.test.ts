@@ -20,7 +20,7 @@ beforeEach(() => {
   jest.spyOn(globalThis, 'fetch').mockResolvedValue({status: 204});
 });
 
-it.each([
+test.each([
   [{type: 'wifi', isConnected: true}, true],
   [{type: 'none', isConnected: false}, false],
   [{type: 'unknown', isConnected: null}, true],
@@ -29,7 +29,7 @@ it.each([
   expect(listener).toHaveBeenLastCalledWith(expectedIsOnline);
 });
 
-it('sends no reachability request', async () => {
+test('sends no reachability request', async () => {
   await listenToState({type: 'wifi', isConnected: true});
   expect(fetch).not.toHaveBeenCalled();
 });

@@ -19,7 +19,7 @@ describe('on iOS', () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
   });
 
-  it.each([
+  test.each([
     ['denied', 'notRequested'],
     ['blocked', 'denied'],
     ['unavailable', 'restricted'],
@@ -32,7 +32,7 @@ describe('on iOS', () => {
     );
   });
 
-  it('asks for add-only access to Photos', async () => {
+  test('asks for add-only access to Photos', async () => {
     await createDevicePermissions(storage).requestAccess('photos');
     expect(request).toHaveBeenCalledWith(
       PERMISSIONS.IOS.PHOTO_LIBRARY_ADD_ONLY,
@@ -51,17 +51,17 @@ describe('on Android', () => {
     return createDevicePermissions(storage).requestAccess('camera');
   }
 
-  it('reads denied as not requested before a refusal', async () => {
+  test('reads denied as not requested before a refusal', async () => {
     expect(await createDevicePermissions(storage).getStatus('camera')).toBe(
       'notRequested',
     );
   });
 
-  it.each(['denied', 'blocked'])('reports %s as a refusal', async result => {
+  test.each(['denied', 'blocked'])('reports %s as a refusal', async result => {
     expect(await refuseCamera(result)).toBe('denied');
   });
 
-  it.each(['denied', 'blocked'])(
+  test.each(['denied', 'blocked'])(
     'remembers %s in the next launch',
     async result => {
       await refuseCamera(result);
@@ -71,14 +71,14 @@ describe('on Android', () => {
     },
   );
 
-  it('keeps the refusals of two permissions apart', async () => {
+  test('keeps the refusals of two permissions apart', async () => {
     await refuseCamera();
     expect(await createDevicePermissions(storage).getStatus('microphone')).toBe(
       'notRequested',
     );
   });
 
-  it('sees access that is granted in Settings after a refusal', async () => {
+  test('sees access that is granted in Settings after a refusal', async () => {
     await refuseCamera();
     jest.mocked(check).mockResolvedValue('granted');
     expect(await createDevicePermissions(storage).getStatus('camera')).toBe(
@@ -86,7 +86,7 @@ describe('on Android', () => {
     );
   });
 
-  it('forgets a refusal once access has been granted', async () => {
+  test('forgets a refusal once access has been granted', async () => {
     const permissions = createDevicePermissions(storage);
     await refuseCamera();
     jest.mocked(check).mockResolvedValueOnce('granted');
@@ -94,7 +94,7 @@ describe('on Android', () => {
     expect(await permissions.getStatus('camera')).toBe('notRequested');
   });
 
-  it.each(['getStatus', 'requestAccess'])(
+  test.each(['getStatus', 'requestAccess'])(
     '%s needs no permission for photos',
     async method => {
       jest.mocked(request).mockResolvedValue('blocked');

@@ -15,10 +15,7 @@ import {deviceShareSheet} from './deviceShareSheet';
 import {DeviceVideoPlayer} from './DeviceVideoPlayer';
 
 /** The services that debug and release builds share. */
-export type DeviceServices = Omit<
-  Services,
-  'billing' | 'telemetry' | 'navigator'
->;
+type DeviceServices = Omit<Services, 'billing' | 'telemetry' | 'navigator'>;
 
 export function createDeviceServices(): DeviceServices {
   const fileSystem = createDeviceFileSystem();

@@ -1,4 +1,5 @@
 import {CodedError} from '../../domain/errors';
+import {waitWithTimeout} from '../../helpers/waitWithTimeout';
 import type {Telemetry} from '../Telemetry';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -7,24 +8,22 @@ export function createHttpTelemetry(endpoint: string): Telemetry {
   return {
     async sendEvents(events) {
       const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-      try {
-        const response = await fetch(endpoint, {
-          method: 'POST',
-          headers: {'Content-Type': 'application/json'},
-          // A cookie would link the requests of one user.
-          credentials: 'omit',
-          body: JSON.stringify({events}),
-          signal: controller.signal,
-        });
-        if (!response.ok) {
-          throw new CodedError(
-            'telemetry/rejected',
-            `POST ${endpoint} returned status ${response.status}`,
-          );
-        }
-      } finally {
-        clearTimeout(timer);
+      const request = fetch(endpoint, {
+        method: 'POST',
+        headers: {'Content-Type': 'application/json'},
+        // A cookie would link the requests of one user.
+        credentials: 'omit',
+        body: JSON.stringify({events}),
+        signal: controller.signal,
+      });
+      const response = await waitWithTimeout(request, REQUEST_TIMEOUT_MS, () =>
+        controller.abort(),
+      );
+      if (!response.ok) {
+        throw new CodedError(
+          'telemetry/rejected',
+          `POST ${endpoint} returned status ${response.status}`,
+        );
       }
     },
   };

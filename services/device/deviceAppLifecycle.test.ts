@@ -17,20 +17,20 @@ function collectReports(platform, events) {
   return reports;
 }
 
-it('reports leaving and returning on iOS', () => {
+test('reports leaving and returning on iOS', () => {
   const events = ['inactive', 'background', 'active'];
   expect(collectReports('ios', events)).toEqual([false, true]);
 });
 
-it('reports only the end of a system overlay on iOS', () => {
+test('reports only the end of a system overlay on iOS', () => {
   expect(collectReports('ios', ['inactive', 'active'])).toEqual([true]);
 });
 
-it('reports leaving and returning on Android', () => {
+test('reports leaving and returning on Android', () => {
   const events = ['background', ACTIVITY_STOPPED_EVENT, 'active'];
   expect(collectReports('android', events)).toEqual([false, true]);
 });
 
-it('reports only the end of a system overlay on Android', () => {
+test('reports only the end of a system overlay on Android', () => {
   expect(collectReports('android', ['background', 'active'])).toEqual([true]);
 });

@@ -13,18 +13,18 @@ describe('saveVideo', () => {
     saveAsset.mockResolvedValue({node: {image: {uri: 'ph://A1/L0/1'}}});
   });
 
-  it('resolves with the asset URI of the patched result', async () => {
+  test('resolves with the asset URI of the patched result', async () => {
     expect(await devicePhotoLibrary.saveVideo('/a.mov')).toBe('ph://A1/L0/1');
   });
 
-  it('names no album, which would need read access', async () => {
+  test('names no album, which would need read access', async () => {
     await devicePhotoLibrary.saveVideo('/a.mov');
     expect(saveAsset).toHaveBeenLastCalledWith('file:///a.mov', {
       type: 'video',
     });
   });
 
-  it.each([
+  test.each([
     ['E_PHOTO_LIBRARY_AUTH_DENIED', 'photos/denied'],
     ['E_PHOTO_LIBRARY_AUTH_RESTRICTED', 'photos/denied'],
     ['E_UNABLE_TO_SAVE', 'photos/saveFailed'],
@@ -38,13 +38,13 @@ describe('saveVideo', () => {
 });
 
 describe('openGallery', () => {
-  it('opens Photos on iOS', async () => {
+  test('opens Photos on iOS', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
     await devicePhotoLibrary.openGallery('ph://A1/L0/1');
     expect(Linking.openURL).toHaveBeenLastCalledWith('photos-redirect://');
   });
 
-  it('opens the asset on Android', async () => {
+  test('opens the asset on Android', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const assetId = 'content://media/external/video/media/7';
     await devicePhotoLibrary.openGallery(assetId);

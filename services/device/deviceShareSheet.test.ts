@@ -9,7 +9,7 @@ beforeEach(() => {
   open.mockReset().mockResolvedValue({success: true, message: 'OK'});
 });
 
-it('shares two files in one sheet', async () => {
+test('shares two files in one sheet', async () => {
   await deviceShareSheet.shareFiles(['/a.mov', '/b.mov']);
   expect(open).toHaveBeenCalledWith({
     urls: ['file:///a.mov', 'file:///b.mov'],
@@ -17,7 +17,7 @@ it('shares two files in one sheet', async () => {
   });
 });
 
-it('shares one file as a single item', async () => {
+test('shares one file as a single item', async () => {
   await deviceShareSheet.shareFiles(['/a.mov']);
   expect(open).toHaveBeenCalledWith({
     url: 'file:///a.mov',
@@ -25,7 +25,7 @@ it('shares one file as a single item', async () => {
   });
 });
 
-it('resolves when the user cancels', async () => {
+test('resolves when the user cancels', async () => {
   open.mockImplementation(async ({failOnCancel = true}) => {
     if (failOnCancel) {
       throw new Error('User did not share');
@@ -37,7 +37,7 @@ it('resolves when the user cancels', async () => {
   ).resolves.toBeUndefined();
 });
 
-it('rejects an empty list, for which the library never settles', async () => {
+test('rejects an empty list, for which the library never settles', async () => {
   open.mockReturnValue(new Promise(() => {}));
   await expect(deviceShareSheet.shareFiles([])).rejects.toMatchObject({
     code: 'parameter/invalid',

@@ -6,7 +6,11 @@ import {openScreen, screenClosed} from '../navigation';
 import {requestPermission} from '../permissions';
 import {settingsChanged} from '../settings';
 import {toastExpired} from '../toast';
-import {selectCurrentPlan, selectSessionStatus} from './selectors';
+import {
+  selectCapabilities,
+  selectCurrentPlan,
+  selectSessionStatus,
+} from './selectors';
 import {chooseMode, restartSession} from './session';
 
 const PLAYER = {name: 'Player', params: {takeId: 'a', orientation: 'portrait'}};
@@ -168,8 +172,8 @@ test('replaces the cached capabilities at launch', async () => {
 
 test('reads the hardware again once the camera is granted', async () => {
   const device = createFakeDevice({permissions: {camera: 'notRequested'}});
-  const {store} = await launchApp(device);
+  const app = await launchStore(device);
   device.hardware.concurrentCameraSets = [];
-  await runAction(() => store.dispatch(requestPermission('camera')));
-  expect(store.getState().camera.capabilities.multiCam).toBe(false);
+  await app.run(requestPermission('camera'));
+  expect(app.select(selectCapabilities).multiCam).toBe(false);
 });

@@ -7,7 +7,7 @@ import {selectIsScreenOpen} from '../navigation';
 import {selectHasCaptureAccess, selectIsGateVisible} from '../permissions';
 import {selectIsTakeActive} from '../recording/slice';
 import {settingsChanged} from '../settings';
-import {appForegrounded, selectIsForeground} from '../system';
+import {selectIsForeground, watchForeground} from '../system';
 import type {AppThunk, RootState} from '../types';
 import {
   selectNextCandidate,
@@ -164,12 +164,7 @@ export function watchSession(): AppThunk {
     recorder.onSessionState(({state}) => {
       dispatch(sessionAvailabilityChanged(state === 'running'));
     });
-    dispatch(
-      addAppListener({
-        actionCreator: appForegrounded,
-        effect: () => dispatch(resynchronizeSession()),
-      }),
-    );
+    dispatch(watchForeground(() => dispatch(resynchronizeSession())));
     // Android hides some camera characteristics until the camera permission is granted.
     dispatch(
       addAppListener({

@@ -29,7 +29,7 @@ export type Session = {
   streamSizes: Size[] | null;
 };
 
-export type CameraState = {
+type CameraState = {
   hardware: HardwareInfo | null;
   capabilities: DeviceCapabilities | null;
   session: Session;

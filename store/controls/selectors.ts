@@ -102,7 +102,7 @@ export function selectControlValue(
 }
 
 /** An unavailable control is given as the code of the toast that explains it. */
-export type ControlAvailability =
+type ControlAvailability =
   'available' | 'locked' | 'camera/controlUnsupported' | 'camera/manualIso';
 
 export function selectControlAvailability(

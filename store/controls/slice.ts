@@ -6,7 +6,7 @@ export type ManualValues = Omit<CameraControls, 'isAeAfLocked'>;
 /** `point` is relative to the whole `CameraPreview` of the stream. */
 export type FocusTarget = {streamIndex: number; point: Point};
 
-export type ControlsState = {
+type ControlsState = {
   valuesByStream: ManualValues[];
   /** The stream that the manual controls apply to. */
   selectedStreamIndex: number;

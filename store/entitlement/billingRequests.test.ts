@@ -13,7 +13,7 @@ import {STORE_TIMEOUT_MS} from './storeTimeout';
 
 const getStatus = app => app.select(selectBillingRequest).status;
 
-async function reconnect(app) {
+async function restoreConnection(app) {
   app.network.emitConnection(true);
   await settleStore();
 }
@@ -87,7 +87,7 @@ describe('a queued purchase', () => {
 
   test('does not open the store when the network returns', async () => {
     const app = await queuePurchase();
-    await reconnect(app);
+    await restoreConnection(app);
     expect(app.billing.isOwned).toBe(false);
   });
 
@@ -100,7 +100,7 @@ describe('a queued purchase', () => {
   test('has no notice during a take', async () => {
     const app = await queuePurchase();
     await app.startTake();
-    await reconnect(app);
+    await restoreConnection(app);
     expect(app.select(selectEntitlementNotice)).toBeNull();
   });
 });
@@ -116,7 +116,7 @@ describe('a queued restore', () => {
   test('runs when the network returns', async () => {
     const app = await queueRestore();
     app.billing.isOwned = true;
-    await reconnect(app);
+    await restoreConnection(app);
     expect(app.getToastCode()).toBe('pro/restored');
   });
 
@@ -130,14 +130,14 @@ describe('a queued restore', () => {
   test('never prompts for sign-in', async () => {
     const app = await queueRestore();
     const restore = jest.spyOn(app.billing, 'restore');
-    await reconnect(app);
+    await restoreConnection(app);
     expect(restore).not.toHaveBeenCalled();
   });
 
   test('waits for the end of a take', async () => {
     const app = await queueRestore();
     await app.startTake();
-    await reconnect(app);
+    await restoreConnection(app);
     expect(app.select(selectIsRequestQueued, 'restore')).toBe(true);
     await app.run(stopRecording());
     expect(app.select(selectIsRequestQueued, 'restore')).toBe(false);
@@ -145,7 +145,7 @@ describe('a queued restore', () => {
 
   test('says so if it finds nothing', async () => {
     const app = await queueRestore();
-    await reconnect(app);
+    await restoreConnection(app);
     expect(app.getToastCode()).toBe('pro/nothingToRestore');
   });
 
@@ -156,7 +156,7 @@ describe('a queued restore', () => {
   ])('that fails with %s leaves isQueued %s', async (code, expected) => {
     const app = await queueRestore();
     rejectCalls(app.billing, 'getEntitlement', code);
-    await reconnect(app);
+    await restoreConnection(app);
     expect(app.select(selectIsRequestQueued, 'restore')).toBe(expected);
   });
 });

@@ -5,7 +5,7 @@ import {
 } from '../../domain/entitlement/entitlement';
 import {getErrorCode} from '../../domain/errors';
 import {openScreen} from '../navigation';
-import {selectIsTakeActive} from '../recording/slice';
+import {refuseDuringTake} from '../recording/refusals';
 import {selectIsOnline} from '../system';
 import {toastShown} from '../toast';
 import type {AppThunk} from '../types';
@@ -45,8 +45,7 @@ function runRequest(
 ): RequestThunk {
   return async (dispatch, getState) => {
     // The store's sheet would interrupt the take.
-    if (selectIsTakeActive(getState())) {
-      dispatch(toastShown({code: 'recording/lockedDuringTake'}));
+    if (dispatch(refuseDuringTake())) {
       return null;
     }
     if (selectRunningRequestKind(getState()) !== null) {

@@ -26,10 +26,10 @@ export type BillingRequest = {
   status: BillingRequestStatus;
 };
 
-export type Price =
+type Price =
   {status: 'loading' | 'unavailable'} | {status: 'loaded'; text: string};
 
-export type BillingState = {
+type BillingState = {
   price: Price;
   /** The newest purchase or restore. */
   request: BillingRequest | null;

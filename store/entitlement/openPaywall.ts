@@ -5,8 +5,7 @@ import {
 } from '../../domain/entitlement/tierRules';
 import {waitUntil} from '../listeners';
 import {openScreen, selectIsScreenOpen} from '../navigation';
-import {selectIsTakeActive} from '../recording/slice';
-import {toastShown} from '../toast';
+import {refuseDuringTake} from '../recording/refusals';
 import type {AppThunk} from '../types';
 import {selectIsPro} from './slice';
 
@@ -15,8 +14,7 @@ export function openPaywall(
   feature: ProFeature | null,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    if (selectIsTakeActive(getState())) {
-      dispatch(toastShown({code: 'recording/lockedDuringTake'}));
+    if (dispatch(refuseDuringTake())) {
       return false;
     }
     await dispatch(openScreen({name: 'Paywall', params: {feature}}));

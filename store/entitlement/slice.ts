@@ -13,7 +13,7 @@ import type {Services} from '../../services/Services';
 import {persistFields} from '../persistence';
 import type {RootState} from '../types';
 
-export type EntitlementState = {
+type EntitlementState = {
   cache: EntitlementCache | null;
   /** Whether the user agreed to record on the free tier since the last verification. */
   hasAcceptedLapse: boolean;

@@ -1,6 +1,6 @@
-import {addAppListener, watchSelector} from '../listeners';
+import {watchSelector} from '../listeners';
 import {selectIsTakeActive} from '../recording/slice';
-import {appForegrounded, selectIsForeground, selectIsOnline} from '../system';
+import {selectIsForeground, selectIsOnline, watchForeground} from '../system';
 import type {AppThunk, RootState} from '../types';
 import {runQueuedRestore} from './billingRequests';
 import {selectIsRequestQueued} from './billingSlice';
@@ -24,12 +24,7 @@ export function watchEntitlement(): AppThunk {
       dispatch(applyTransaction(entitlement)),
     );
     dispatch(watchSelector(selectIsOnline, startVerification));
-    dispatch(
-      addAppListener({
-        actionCreator: appForegrounded,
-        effect: startVerification,
-      }),
-    );
+    dispatch(watchForeground(startVerification));
     dispatch(
       watchSelector(selectCanRestore, async canRestore => {
         if (canRestore && selectIsRequestQueued(getState(), 'restore')) {

@@ -1,4 +1,4 @@
-import {v4 as generateUuid} from 'uuid';
+import {v4 as generateId} from 'uuid';
 import {CodedError, getErrorCode} from '../../domain/errors';
 import {CubeError, MAX_CUBE_FILE_BYTES} from '../../domain/lut/cubeLut';
 import {
@@ -13,7 +13,7 @@ import {yieldToEventLoop} from '../../helpers/yieldToEventLoop';
 import type {PickedDocument} from '../../services/DocumentPicker';
 import {waitUntil} from '../listeners';
 import {closeScreen} from '../navigation';
-import {selectIsTakeActive} from '../recording/slice';
+import {refuseDuringTake} from '../recording/refusals';
 import {toastShown} from '../toast';
 import type {AppThunk, RootState} from '../types';
 import {getLutPath} from './lutFiles';
@@ -25,7 +25,7 @@ import {
   pickerToggled,
   type ImportFailure,
 } from './slice';
-import {chooseLut, openLutDialog, refuseIfLocked} from './thunks';
+import {chooseLut, openLutDialog} from './thunks';
 
 type ImportJob = {lutId: string; document: PickedDocument};
 
@@ -141,17 +141,14 @@ function storeLut(
 /** Picks a .cube file, asks for its input in the LutImport screen, then stores and selects it. */
 export function importLut(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (
-      selectIsPickerOpen(getState()) ||
-      dispatch(refuseIfLocked(selectIsTakeActive))
-    ) {
+    if (selectIsPickerOpen(getState()) || dispatch(refuseDuringTake())) {
       return;
     }
     const document = await dispatch(pickDocument());
     if (!document) {
       return;
     }
-    const job = {lutId: generateUuid(), document};
+    const job = {lutId: generateId(), document};
     const subject = {lutId: job.lutId, name: document.name};
     if ((document.sizeBytes ?? 0) > MAX_CUBE_FILE_BYTES) {
       const failure: ImportFailure = {

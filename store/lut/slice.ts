@@ -30,7 +30,7 @@ export type LutDialog = {lutId: string; name: string} & (
   | {step: 'confirmRemoval'}
 );
 
-export type LutState = {
+type LutState = {
   importedLuts: ImportedLut[];
   grading: Grading;
   /** Identifies the table that the native module holds. Null if it holds none, and while it is being replaced. */

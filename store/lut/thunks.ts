@@ -2,10 +2,10 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Grading} from '../../domain/lut/grading';
 import type {ImportedLut} from '../../domain/lut/importedLut';
 import {closeScreen, openScreen} from '../navigation';
-import {selectIsTakeActive} from '../recording/slice';
+import {refuseDuringTake, refuseIfLocked} from '../recording/refusals';
 import {settingsChanged} from '../settings';
 import {toastShown} from '../toast';
-import type {AppThunk, RootState} from '../types';
+import type {AppThunk} from '../types';
 import {getLutPath} from './lutFiles';
 import {selectIsLutLocked, selectLutId} from './selectors';
 import {
@@ -14,19 +14,6 @@ import {
   lutRemoved,
   type LutDialog,
 } from './slice';
-
-/** Returns whether `selectIsLocked` refuses a change, and tells the user if it does. */
-export function refuseIfLocked(
-  selectIsLocked: (state: RootState) => boolean,
-): AppThunk<boolean> {
-  return (dispatch, getState) => {
-    const isLocked = selectIsLocked(getState());
-    if (isLocked) {
-      dispatch(toastShown({code: 'recording/lockedDuringTake'}));
-    }
-    return isLocked;
-  };
-}
 
 function changeLook(action: UnknownAction): AppThunk {
   return dispatch => {
@@ -50,7 +37,7 @@ export function setGrading(grading: Partial<Grading>): AppThunk {
 
 export function setShouldBakeLut(shouldBakeLut: boolean): AppThunk {
   return dispatch => {
-    if (!dispatch(refuseIfLocked(selectIsTakeActive))) {
+    if (!dispatch(refuseDuringTake())) {
       dispatch(settingsChanged({shouldBakeLut}));
     }
   };
@@ -68,7 +55,7 @@ export function requestLutRemoval({
   name,
 }: ImportedLut): AppThunk<Promise<void>> {
   return async dispatch => {
-    if (!dispatch(refuseIfLocked(selectIsTakeActive))) {
+    if (!dispatch(refuseDuringTake())) {
       await dispatch(openLutDialog({step: 'confirmRemoval', lutId: id, name}));
     }
   };
@@ -76,7 +63,7 @@ export function requestLutRemoval({
 
 export function removeLut(lutId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, {fileSystem}) => {
-    if (dispatch(refuseIfLocked(selectIsTakeActive))) {
+    if (dispatch(refuseDuringTake())) {
       return;
     }
     try {

@@ -42,13 +42,13 @@ const getLogFlags = app =>
   app.select(selectTakes)[0].clips.map(clip => clip.log);
 
 describe('the native table', () => {
-  it('does not hold up the camera at launch', async () => {
+  test('does not hold up the camera at launch', async () => {
     const {recorder} = await launchStore(createLogDevice());
     expect(recorder.sessionConfig.logProfile).toBe('appleLog');
     expect(recorder.lut).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['iphonePro', 0.433],
     ['androidFlagship', 0.554],
   ])('decodes the log profile of %s', async (fixture, expectedValue) => {
@@ -56,13 +56,13 @@ describe('the native table', () => {
     expect(getCenterValue(recorder.lut)).toBeCloseTo(expectedValue, 2);
   });
 
-  it('is cleared when the session leaves log', async () => {
+  test('is cleared when the session leaves log', async () => {
     const app = await launchInLog();
     await applyAction(app, settingsChanged({lastMode: 'dualRear'}));
     expect(app.recorder.lut).toBeNull();
   });
 
-  it('is sent for the last of several quick choices only', async () => {
+  test('is sent for the last of several quick choices only', async () => {
     const app = await launchInLog({lutId: null});
     const setLut = jest.spyOn(app.recorder, 'setLut');
     await app.run(chooseLut('warm'));
@@ -72,13 +72,13 @@ describe('the native table', () => {
     expect(isMonochrome(app.recorder.lut)).toBe(true);
   });
 
-  it('is not graded with None', async () => {
+  test('is not graded with None', async () => {
     const app = await launchInLog({lutId: null});
     await applyAction(app, setGrading({saturation: -1}));
     expect(app.recorder.lut).toBeNull();
   });
 
-  it('has the stored grading after a relaunch', async () => {
+  test('has the stored grading after a relaunch', async () => {
     const app = await launchInLog();
     await applyAction(app, setGrading({saturation: -1}));
     const {recorder} = await launchStore(app.device);
@@ -86,7 +86,7 @@ describe('the native table', () => {
     expect(isMonochrome(recorder.lut)).toBe(true);
   });
 
-  it('falls back to None with a notice if the recorder rejects it', async () => {
+  test('falls back to None with a notice if the recorder rejects it', async () => {
     const app = await launchInLog();
     jest.spyOn(app.recorder, 'setLut').mockRejectedValueOnce(new Error());
     await applyAction(app, chooseLut('warm'));
@@ -95,14 +95,14 @@ describe('the native table', () => {
     expect(app.select(selectToast)).toEqual({code: 'lut/loadFailed'});
   });
 
-  it('falls back to None with a notice for an unknown lutId', async () => {
+  test('falls back to None with a notice for an unknown lutId', async () => {
     const app = await launchInLog({lutId: '../takes/index'});
     expect(app.select(selectLutId)).toBeNull();
     expect(app.select(selectToast)).toEqual({code: 'lut/missing'});
   });
 });
 
-it('sends the first and the last intensity of one frame', async () => {
+test('sends the first and the last intensity of one frame', async () => {
   const app = await launchInLog();
   const setIntensity = jest.spyOn(app.recorder, 'setLutIntensity');
   [0.9, 0.8, 0.7].forEach(value => app.store.dispatch(setLutIntensity(value)));
@@ -111,7 +111,7 @@ it('sends the first and the last intensity of one frame', async () => {
 });
 
 describe('with Bake LUT on', () => {
-  it.each([
+  test.each([
     ['None', {lutId: null}],
     ['an intensity of 0', {lutIntensity: 0}],
   ])('a take with %s stays in log', async (_look, settings) => {
@@ -121,14 +121,14 @@ describe('with Bake LUT on', () => {
     expect(getLogFlags(app)).toEqual([true, true]);
   });
 
-  it('a take before the first table is in log, with a notice', async () => {
+  test('a take before the first table is in log, with a notice', async () => {
     const app = await launchStore(createLogDevice({shouldBakeLut: true}));
     await app.recordTake();
     expect(getLogFlags(app)).toEqual([true, true]);
     expect(app.select(selectToast)).toEqual({code: 'lut/bakeSkipped'});
   });
 
-  it.each([
+  test.each([
     ['LUT', chooseLut('mono')],
     ['grading', setGrading({contrast: 1})],
   ])(
@@ -142,7 +142,7 @@ describe('with Bake LUT on', () => {
     },
   );
 
-  it('a take does not bake while the recorder is replacing the table', async () => {
+  test('a take does not bake while the recorder is replacing the table', async () => {
     const app = await launchInLog({shouldBakeLut: true});
     jest.spyOn(app.recorder, 'setLut').mockReturnValue(new Promise(() => {}));
     await applyAction(app, chooseLut('mono'));
@@ -151,7 +151,7 @@ describe('with Bake LUT on', () => {
     expect(app.recorder.recordingConfig.shouldBakeLut).toBe(false);
   });
 
-  it('a take starts with an intensity that was still waiting', async () => {
+  test('a take starts with an intensity that was still waiting', async () => {
     const app = await launchInLog({shouldBakeLut: true});
     jest
       .spyOn(app.recorder, 'setLutIntensity')
@@ -162,7 +162,7 @@ describe('with Bake LUT on', () => {
     expect(app.recorder.lutIntensity).toBe(0.4);
   });
 
-  it('the look is locked until the take ends', async () => {
+  test('the look is locked until the take ends', async () => {
     const app = await launchInLog({shouldBakeLut: true});
     await app.startTake();
     await app.run(chooseLut('mono'));
@@ -178,21 +178,21 @@ describe('with Bake LUT on', () => {
 });
 
 describe('during a take that does not bake', () => {
-  it('the look stays live', async () => {
+  test('the look stays live', async () => {
     const app = await launchInLog();
     await app.startTake();
     await applyAction(app, chooseLut('mono'));
     expect(isMonochrome(app.recorder.lut)).toBe(true);
   });
 
-  it('Bake LUT is locked', async () => {
+  test('Bake LUT is locked', async () => {
     const app = await launchInLog();
     await app.startTake();
     await app.run(setShouldBakeLut(true));
     expect(app.store.getState().settings.shouldBakeLut).toBe(false);
   });
 
-  it('the document picker does not open', async () => {
+  test('the document picker does not open', async () => {
     const app = await launchInLog();
     await app.startTake();
     await app.run(importLut());

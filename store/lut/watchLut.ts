@@ -1,22 +1,15 @@
-import {CodedError, getErrorCode} from '../../domain/errors';
-import type {Pixels} from '../../domain/lut/colorConversion';
-import {applyGrading} from '../../domain/lut/grading';
-import {readLutFile} from '../../domain/lut/importedLut';
-import {buildTable} from '../../domain/lut/lutTable';
-import {applyPreset, isPresetId} from '../../domain/lut/presets';
+import {getErrorCode} from '../../domain/errors';
 import {createCoalescedTask} from '../../helpers/createCoalescedTask';
 import {waitForNextFrame} from '../../helpers/waitForNextFrame';
-import {yieldToEventLoop} from '../../helpers/yieldToEventLoop';
 import {selectLogProfile} from '../camera/selectors';
 import {watchSelector} from '../listeners';
 import {selectActivePlan, selectIsTakeActive} from '../recording/slice';
 import {settingsChanged} from '../settings';
 import {toastShown} from '../toast';
 import type {AppThunk, RootState} from '../types';
-import {getLutPath, hasLutFile} from './lutFiles';
+import {createTableLoader} from './createTableLoader';
 import {
   getTableKey,
-  selectImportedLuts,
   selectIsBakeRequested,
   selectIsLutLocked,
   selectLutId,
@@ -32,43 +25,6 @@ function selectCurrentRequest(state: RootState): TableRequest | null {
 
 function selectCurrentTableKey(state: RootState): string | null {
   return getTableKey(selectCurrentRequest(state));
-}
-
-function loadUngradedTable({
-  profile,
-  lutId,
-}: TableRequest): AppThunk<Promise<Pixels>> {
-  return async (_dispatch, getState, {fileSystem}) => {
-    if (isPresetId(lutId)) {
-      return buildTable(
-        profile,
-        linearPixels => applyPreset(linearPixels, lutId),
-        yieldToEventLoop,
-      );
-    }
-    const isListed = selectImportedLuts(getState()).some(
-      ({id}) => id === lutId,
-    );
-    if (!isListed || !(await hasLutFile(fileSystem, lutId))) {
-      throw new CodedError('lut/missing', `lutId ${lutId} has no file`);
-    }
-    const text = await fileSystem.readText(getLutPath(fileSystem, lutId));
-    return readLutFile(text, profile);
-  };
-}
-
-/** Keeps the last ungraded table, so that a grading change costs one pass. */
-function createTableLoader(): (
-  request: TableRequest,
-) => AppThunk<Promise<Pixels>> {
-  let cache: (TableRequest & {table: Pixels}) | null = null;
-  return request => async dispatch => {
-    if (cache?.lutId !== request.lutId || cache.profile !== request.profile) {
-      cache = {...request, table: await dispatch(loadUngradedTable(request))};
-    }
-    await yieldToEventLoop();
-    return applyGrading(cache.table, request.grading);
-  };
 }
 
 function fallBackToNone(lutId: string, errorCode: string): AppThunk {

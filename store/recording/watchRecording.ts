@@ -1,6 +1,6 @@
-import {addAppListener, watchSelector} from '../listeners';
+import {watchSelector} from '../listeners';
 import {selectHasCaptureAccess} from '../permissions';
-import {appForegrounded} from '../system';
+import {watchForeground} from '../system';
 import type {AppThunk} from '../types';
 import {synchronizeRecording} from './runningTake';
 import {recordingProgressed} from './slice';
@@ -12,12 +12,7 @@ export function watchRecording(): AppThunk {
       dispatch(recordingProgressed(progress));
     });
     recorder.onInterrupted(() => dispatch(synchronizeRecording()));
-    dispatch(
-      addAppListener({
-        actionCreator: appForegrounded,
-        effect: () => dispatch(synchronizeRecording()),
-      }),
-    );
+    dispatch(watchForeground(() => dispatch(synchronizeRecording())));
     dispatch(
       watchSelector(
         selectHasCaptureAccess,

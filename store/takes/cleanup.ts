@@ -20,7 +20,7 @@ import {
 import {takeRemoved, updateTake} from './slice';
 
 /** A sheet that opened without a take can show any take that arrives. */
-function isShowing(route: Route, takeId: string): boolean {
+function isShowingTake(route: Route, takeId: string): boolean {
   return (
     (route.name === 'LatestTake' || route.name === 'Player') &&
     (route.params.takeId ?? takeId) === takeId
@@ -35,7 +35,7 @@ const selectUnusedTakes = createSelector(
       ({id}) =>
         !jobs[id] &&
         !sharingTakeIds.includes(id) &&
-        !routes.some(route => isShowing(route, id)),
+        !routes.some(route => isShowingTake(route, id)),
     ),
 );
 

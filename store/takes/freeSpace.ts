@@ -67,7 +67,7 @@ export function ensureFreeBytes(
 /** Frees space ahead of the automatic stop, so that no take ends for the sake of clips that are in Photos. */
 export function watchFreeSpace(): AppThunk {
   return dispatch => {
-    const freeSpace = createCoalescedTask(async () => {
+    const requestFreeSpace = createCoalescedTask(async () => {
       await dispatch(ensureFreeBytes(MIN_FREE_BYTES_TO_START));
     });
     dispatch(
@@ -76,7 +76,7 @@ export function watchFreeSpace(): AppThunk {
           recordingProgressed.match(action) &&
           action.payload.freeBytes < MIN_FREE_BYTES_TO_START &&
           findRedundantClips(state).length > 0,
-        effect: freeSpace,
+        effect: requestFreeSpace,
       }),
     );
   };

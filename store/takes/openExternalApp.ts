@@ -1,4 +1,4 @@
-import {selectIsTakeActive} from '../recording/slice';
+import {refuseDuringTake} from '../recording/refusals';
 import {toastShown} from '../toast';
 import type {AppThunk} from '../types';
 
@@ -6,9 +6,8 @@ import type {AppThunk} from '../types';
 export function openExternalApp(
   open: () => Promise<void>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (selectIsTakeActive(getState())) {
-      dispatch(toastShown({code: 'recording/lockedDuringTake'}));
+  return async dispatch => {
+    if (dispatch(refuseDuringTake())) {
       return;
     }
     await open().catch(() => dispatch(toastShown({code: 'takes/openFailed'})));

@@ -6,7 +6,7 @@ import {
   sortNewestFirst,
 } from '../../domain/take/takeQueries';
 import type {Take} from '../../domain/take/types';
-import {selectIsTakeActive} from '../recording/slice';
+import {selectIsTakeActive, selectRecordingStatus} from '../recording/slice';
 import {selectFreeBytes} from '../storage';
 import type {RootState} from '../types';
 import type {TakesState} from './slice';
@@ -51,10 +51,14 @@ export const selectLatestTake = createSelector(
   findLatestTake,
 );
 
-export const selectIsNewTakeSaving = createSelector([selectTakes], takes =>
-  takes.some(
-    ({state, errorCode}) => state === 'finalizing' && errorCode === null,
-  ),
+/** True from the Stop tap, so that the previous take is never shown in place of the new one. */
+export const selectIsNewTakeSaving = createSelector(
+  [selectTakes, selectRecordingStatus],
+  (takes, recordingStatus) =>
+    recordingStatus === 'stopping' ||
+    takes.some(
+      ({state, errorCode}) => state === 'finalizing' && errorCode === null,
+    ),
 );
 
 export const selectUnsavedTakes = createSelector([selectTakes], takes =>

@@ -3,7 +3,7 @@ import {addAppListener, watchSelector} from '../listeners';
 import {selectPermissionStatuses} from '../permissions';
 import {takeEnded} from '../recording/slice';
 import {refreshFreeBytes} from '../storage';
-import {appForegrounded} from '../system';
+import {watchForeground} from '../system';
 import type {AppThunk} from '../types';
 import {watchCleanup} from './cleanup';
 import {watchFreeSpace} from './freeSpace';
@@ -15,15 +15,15 @@ import {selectAreTakesLoaded, selectUnsavedTakes} from './selectors';
 import {recoveryDueChanged} from './slice';
 import {watchThumbnails} from './thumbnails';
 
-/** Repeats the saves that wait for access or space. Other failures are repeated only if `includesFailures` is set. */
-function resumeSaves({includesFailures = false} = {}): AppThunk {
+/** Repeats the saves that wait for access or space. Other failures are repeated only if `shouldRetryFailures` is set. */
+function resumeSaves({shouldRetryFailures = false} = {}): AppThunk {
   return (dispatch, getState) => {
     const {photos} = selectPermissionStatuses(getState());
     const canSave = photos === 'granted' || photos === 'notRequested';
     const takes = selectUnsavedTakes(getState()).filter(({errorCode}) =>
       errorCode === 'photos/denied'
         ? canSave
-        : errorCode === 'storage/full' || includesFailures,
+        : errorCode === 'storage/full' || shouldRetryFailures,
     );
     dispatch(queueJobs('save', takes));
     void dispatch(refreshFreeBytes());
@@ -47,17 +47,14 @@ export function watchTakes(): AppThunk {
         resumeDeferredSaves,
       ),
     );
+    dispatch(watchForeground(resumeDeferredSaves));
     dispatch(
-      addAppListener({
-        predicate: action =>
-          appForegrounded.match(action) || takeEnded.match(action),
-        effect: resumeDeferredSaves,
-      }),
+      addAppListener({actionCreator: takeEnded, effect: resumeDeferredSaves}),
     );
     const reconcileTakes = createRetryingTask(async () => {
       if (!selectAreTakesLoaded(getState())) {
         await dispatch(loadTakes(readIndex));
-        dispatch(resumeSaves({includesFailures: true}));
+        dispatch(resumeSaves({shouldRetryFailures: true}));
         dispatch(recoveryDueChanged(true));
       }
       await dispatch(adoptUnindexedDirectories());

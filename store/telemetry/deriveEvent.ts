@@ -11,7 +11,7 @@ import {selectTakeById} from '../takes/selectors';
 import {takeStored} from '../takes/slice';
 import type {RootState} from '../types';
 
-export type EventContent = Omit<TelemetryEvent, 'occurredAt'>;
+type EventContent = Omit<TelemetryEvent, 'occurredAt'>;
 
 const OUTCOME_STATES: TakeState[] = [
   'saved',

@@ -11,7 +11,7 @@ import {persistFields} from '../persistence';
 import type {RootState} from '../types';
 
 /** Oldest first. */
-export type TelemetryState = {events: TelemetryEvent[]};
+type TelemetryState = {events: TelemetryEvent[]};
 
 const MAX_EVENT_COUNT = 500;
 

@@ -1,4 +1,4 @@
-import {createCoalescedTask} from '../../helpers/createCoalescedTask';
+import {createRetryingTask} from '../../helpers/createRetryingTask';
 import type {Telemetry} from '../../services/Telemetry';
 import {addAppListener, watchSelector} from '../listeners';
 import {selectIsTakeActive} from '../recording/slice';
@@ -61,23 +61,22 @@ function collectEvents(): AppThunk {
 
 function deliverEvents(telemetry: Telemetry): AppThunk {
   return (dispatch, getState) => {
-    let retryDelayMs = FIRST_RETRY_DELAY_MS;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    const sendQueue = createCoalescedTask(async () => {
-      clearTimeout(retryTimer);
-      try {
-        while (selectShouldSend(getState())) {
-          const batch = selectQueuedEvents(getState()).slice(0, BATCH_SIZE);
-          await telemetry.sendEvents(batch);
-          dispatch(eventsSent(batch));
-          retryDelayMs = FIRST_RETRY_DELAY_MS;
-        }
-      } catch {
-        retryTimer = setTimeout(sendQueue, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    let failureCount = 0;
+    async function sendQueue(): Promise<void> {
+      while (selectShouldSend(getState())) {
+        const batch = selectQueuedEvents(getState()).slice(0, BATCH_SIZE);
+        await telemetry.sendEvents(batch);
+        dispatch(eventsSent(batch));
+        failureCount = 0;
       }
-    });
-    dispatch(watchSelector(selectShouldSend, sendQueue));
+    }
+    function getNextDelayMs(): number {
+      const delayMs = FIRST_RETRY_DELAY_MS * 2 ** failureCount;
+      failureCount += 1;
+      return Math.min(delayMs, MAX_RETRY_DELAY_MS);
+    }
+    const requestDelivery = createRetryingTask(sendQueue, getNextDelayMs);
+    dispatch(watchSelector(selectShouldSend, requestDelivery));
   };
 }
 

@@ -1,5 +1,6 @@
 import {CodedError} from '../../domain/errors';
 import {TAKE_INDEX_KEY} from '../../domain/take/takeIndex';
+import {createDeferred} from '../createDeferred';
 
 export const isIndexKey = key => key === TAKE_INDEX_KEY;
 
@@ -23,8 +24,7 @@ export function rejectCalls(
 /** Delays the calls of `service[name]` that `isAffected` accepts until the returned function is called. */
 export function suspendCalls(service, name, isAffected = (..._args) => true) {
   const method = service[name];
-  let resumeCalls;
-  const resumption = new Promise(resolve => (resumeCalls = resolve));
+  const {promise: resumption, resolve: resumeCalls} = createDeferred();
   service[name] = (...args) =>
     isAffected(...args)
       ? resumption.then(() => method(...args))

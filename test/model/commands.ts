@@ -16,7 +16,7 @@ import {
   captureFrames,
   closeScreens,
   isCapturing,
-  pick,
+  pickItem,
   pickVisibleTake,
   startTake,
   tapRecord,
@@ -47,7 +47,7 @@ export const commands = {
   tapPause: [1, createTap(pauseRecording)],
   tapResume: [1, createTap(resumeRecording)],
   tapStop: [3, createTap(stopRecording)],
-  capture: [2, captureFrames],
+  captureFrames: [2, captureFrames],
   startTake: [4, startTake],
   recordTake: [
     7,
@@ -58,7 +58,7 @@ export const commands = {
   ],
   interrupt: [
     3,
-    ({recorder}, choice) => recorder.interrupt(pick(INTERRUPTIONS, choice)),
+    ({recorder}, choice) => recorder.interrupt(pickItem(INTERRUPTIONS, choice)),
   ],
   interruptDuringStart: [
     1,
@@ -87,9 +87,9 @@ export const commands = {
   shareForOverAnHour: [
     2,
     async (simulation, choice) => {
-      await simulation.settle();
+      await simulation.runAllSteps();
       tapShare(simulation, choice);
-      await simulation.settle();
+      await simulation.runAllSteps();
       await simulation.advanceTime(1.1 * HOUR_MS);
     },
   ],
@@ -99,7 +99,7 @@ export const commands = {
     (simulation, choice) => {
       const take = pickVisibleTake(simulation, choice);
       if (take) {
-        simulation.oracle.noteConsent(take.id);
+        simulation.oracle.recordConsent(take.id);
         simulation.dispatch(saveTake(take.id));
       }
     },
@@ -107,16 +107,16 @@ export const commands = {
   retryAll: [
     1,
     ({dispatch, select, oracle}) => {
-      select(selectRecoveryTakes).forEach(({id}) => oracle.noteConsent(id));
+      select(selectRecoveryTakes).forEach(({id}) => oracle.recordConsent(id));
       dispatch(saveAllTakes());
     },
   ],
   saveRecovered: [
     3,
     ({dispatch, select, oracle}, choice) => {
-      const take = pick(select(selectRecoveryTakes), choice);
+      const take = pickItem(select(selectRecoveryTakes), choice);
       if (take) {
-        oracle.noteConsent(take.id);
+        oracle.recordConsent(take.id);
         dispatch(saveTake(take.id));
       }
     },
@@ -124,8 +124,8 @@ export const commands = {
   discard: [
     2,
     ({dispatch, select, oracle}, choice) => {
-      const take = pick(select(selectTakesNotInPhotos), choice);
-      oracle.noteDiscard(take?.id);
+      const take = pickItem(select(selectTakesNotInPhotos), choice);
+      oracle.recordDiscard(take?.id);
       dispatch(discardTake(take?.id));
     },
   ],
@@ -139,31 +139,32 @@ export const commands = {
   closeScreens: [1, closeScreens],
   injectFault: [
     6,
-    ({faults}, choice) => faults.set(pick(FAULTS, choice), 1 + (choice % 4)),
+    ({faults}, choice) =>
+      faults.set(pickItem(FAULTS, choice), 1 + (choice % 4)),
   ],
   setFreeBytes: [
     3,
     ({device}, choice) =>
-      setFreeBytes(device.fileSystem, pick(FREE_BYTES, choice)),
+      setFreeBytes(device.fileSystem, pickItem(FREE_BYTES, choice)),
   ],
   setPermissions: [
     2,
     ({device, appLifecycle, oracle}, choice) => {
       const isRevoked = choice % 5 === 4;
       if (isRevoked) {
-        oracle.noteConsent();
+        oracle.recordConsent();
       }
       Object.assign(device.permissions.statuses, {
-        photos: pick(['granted', 'denied'], choice),
+        photos: pickItem(['granted', 'denied'], choice),
         microphone: isRevoked ? 'denied' : 'granted',
       });
       appLifecycle.emitForeground(true);
     },
   ],
-  wait: [
+  advanceTime: [
     5,
     ({advanceTime}, choice) =>
-      advanceTime(pick([15_000, 0.9 * HOUR_MS, 1.1 * HOUR_MS], choice)),
+      advanceTime(pickItem([15_000, 0.9 * HOUR_MS, 1.1 * HOUR_MS], choice)),
   ],
   ...relaunchCommands,
 };

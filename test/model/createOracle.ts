@@ -36,53 +36,53 @@ export function createOracle(device) {
   let shares = [];
   let indexFaultCount = 0;
 
-  function check(isSatisfied, message) {
+  function checkInvariant(isSatisfied, message) {
     if (!isSatisfied) {
       violations.push(message);
     }
   }
 
-  const getOwedKeys = () =>
+  const getUnsavedKeys = () =>
     [...capturedKeys].filter(
       key => !savedKeys.has(key) && !discardedTakeIds.has(getTakeId(key)),
     );
 
   return {
     violations,
-    check,
+    checkInvariant,
     getIndexFaultCount: () => indexFaultCount,
-    noteCapture: path => capturedKeys.add(getClipKey(path)),
-    noteDamage: path => capturedKeys.delete(getClipKey(path)),
-    noteDiscard: takeId => discardedTakeIds.add(takeId),
+    recordCapture: path => capturedKeys.add(getClipKey(path)),
+    recordDamage: path => capturedKeys.delete(getClipKey(path)),
+    recordDiscard: takeId => discardedTakeIds.add(takeId),
     /** Without `takeId`, the consent covers every take. */
-    noteConsent(takeId = null) {
+    recordConsent(takeId = null) {
       return takeId
         ? unansweredTakeIds.delete(takeId)
         : unansweredTakeIds.clear();
     },
-    noteIndexFault: () => indexFaultCount++,
-    noteIndexWrite(text) {
+    recordIndexFault: () => indexFaultCount++,
+    recordIndexWrite(text) {
       [...unindexedSaves.keys()]
         .filter(assetId => text.includes(`"${assetId}"`))
         .forEach(assetId => unindexedSaves.delete(assetId));
     },
-    noteIndexLoss() {
+    recordIndexLoss() {
       savedKeys.forEach(key => repeatableKeys.add(key));
       shares = [];
     },
-    noteSave(path, assetId) {
+    recordSave(path, assetId) {
       const key = getClipKey(path);
-      check(
+      checkInvariant(
         !savedKeys.has(key) || repeatableKeys.delete(key),
         'a clip is saved twice',
       );
-      check(
+      checkInvariant(
         [...unindexedSaves.values()].every(
           save => save.indexFaultCount < indexFaultCount,
         ),
         'a save precedes the index write of the previous one',
       );
-      check(
+      checkInvariant(
         !unansweredTakeIds.has(getTakeId(key)),
         'a take is recovered without asking',
       );
@@ -90,12 +90,12 @@ export function createOracle(device) {
       unindexedSaves.set(assetId, {key, indexFaultCount});
     },
     /** Returns the function to call when the share sheet closes. */
-    noteShare(paths, request) {
+    recordShare(paths, request) {
       const share = {paths, ...request, expiresAtMs: Infinity};
       shares.push(share);
       return () => (share.expiresAtMs = Date.now() + HOUR_MS);
     },
-    noteKill({hasPendingWork, runningTakeId}) {
+    recordKill({hasPendingWork, runningTakeId}) {
       if (device.permissions.statuses.microphone === 'granted') {
         unansweredTakeIds.add(runningTakeId);
       }
@@ -115,11 +115,11 @@ export function createOracle(device) {
     /** Holds after every step. */
     checkFiles() {
       const localKeys = new Set([...files.keys()].map(getClipKey));
-      check(
-        getOwedKeys().every(key => localKeys.has(key)),
+      checkInvariant(
+        getUnsavedKeys().every(key => localKeys.has(key)),
         'the only copy of a clip is deleted',
       );
-      check(
+      checkInvariant(
         shares
           .filter(({expiresAtMs}) => expiresAtMs > Date.now())
           .every(({paths}) => paths.every(path => files.has(path))),
@@ -128,7 +128,7 @@ export function createOracle(device) {
     },
     /** Holds whenever the store is idle. */
     checkRecording(state, recordingState) {
-      check(
+      checkInvariant(
         selectRecordingStatus(state) === recordingState,
         'the store and the recorder disagree about the running take',
       );
@@ -146,13 +146,13 @@ export function createOracle(device) {
               files.has(`${takesDirectory}/${localUri}`)),
         )
         .map(clip => `${clip.takeId}/${clip.orientation}`);
-      check(
-        getOwedKeys().every(
+      checkInvariant(
+        getUnsavedKeys().every(
           key => reachableKeys.includes(key) || getTakeId(key) === activeTakeId,
         ),
         'a clip is neither in Photos, reachable nor discarded',
       );
-      check(
+      checkInvariant(
         selectTakeEntries(state).every(
           take =>
             take.id === activeTakeId ||
@@ -160,7 +160,7 @@ export function createOracle(device) {
         ),
         'a take stays in a transient state',
       );
-      check(
+      checkInvariant(
         selectRoutes(state).every(
           ({params: {takeId}}) =>
             !takeId ||
@@ -172,11 +172,14 @@ export function createOracle(device) {
     },
     /** Holds once every take is answered and every share has expired. */
     checkFinalState(latestTakeId, storedTakeIds) {
-      check(getOwedKeys().length === 0, 'a clip cannot be saved to Photos');
+      checkInvariant(
+        getUnsavedKeys().length === 0,
+        'a clip cannot be saved to Photos',
+      );
       const takeIds = [...directories.keys()]
         .filter(path => path.startsWith(`${takesDirectory}/`))
         .map(path => path.slice(takesDirectory.length + 1));
-      check(
+      checkInvariant(
         [...takeIds, ...storedTakeIds].every(id => id === latestTakeId),
         'a directory or an entry stays for ever',
       );

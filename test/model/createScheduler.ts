@@ -12,30 +12,30 @@ export const flushPromises = () =>
 export function createScheduler(afterStep) {
   const steps = [];
 
-  /** Steps of the same `lane` run in order. */
-  function addStep(run, lane = null) {
-    steps.push({run, lane});
+  /** Steps of the same `queueName` run in order. */
+  function addStep(run, queueName = null) {
+    steps.push({run, queueName});
   }
 
   function runStep(choice) {
-    const {lane} = steps[choice % steps.length];
+    const {queueName} = steps[choice % steps.length];
     const index =
-      lane === null
+      queueName === null
         ? choice % steps.length
-        : steps.findIndex(step => step.lane === lane);
+        : steps.findIndex(step => step.queueName === queueName);
     steps.splice(index, 1)[0].run();
   }
 
   return {
     addStep,
     hasSteps: () => steps.length > 0,
-    scheduleCall: (effect, lane = null) =>
+    scheduleCall: (effect, queueName = null) =>
       new Promise(resolve => {
         addStep(() => {
           const result = (async () => effect())();
           result.catch(() => {});
-          addStep(() => resolve(result), lane && `${lane}Results`);
-        }, lane);
+          addStep(() => resolve(result), queueName && `${queueName}Results`);
+        }, queueName);
       }),
     /** Runs up to `stepCount` steps, in an order that `orderSeed` determines. */
     async runSteps(stepCount = Infinity, orderSeed = 0) {

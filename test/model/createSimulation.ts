@@ -1,7 +1,8 @@
 import {findRunningTake} from '../../store/recording/runningTake';
 import {selectIsTakeActive} from '../../store/recording/slice';
 import {createAppStore} from '../../store/store';
-import {createFakeDevice, createFakeServices} from '../fakes/createFakeDevice';
+import {createFakeDevice} from '../fakes/createFakeDevice';
+import {createFakeServices} from '../fakes/createFakeServices';
 import {createOracle} from './createOracle';
 import {createScheduler, flushPromises} from './createScheduler';
 import {scheduleServices} from './scheduleServices';
@@ -34,13 +35,13 @@ export function createSimulation(photoStatus) {
     dispatch: action => simulation.store.dispatch(action),
     select: (selector, ...args) =>
       selector(simulation.store.getState(), ...args),
-    settle: () => simulation.scheduler.runSteps(),
+    runAllSteps: () => simulation.scheduler.runSteps(),
 
     async launch() {
       const scheduler = createScheduler(oracle.checkFiles);
       const services = {...createFakeServices(device), telemetry: null};
       services.navigator.openScreen = async ({name}) =>
-        oracle.check(
+        oracle.checkInvariant(
           name !== 'Recovery' || !simulation.select(selectIsTakeActive),
           'Recovery opens during a take',
         );
@@ -56,7 +57,7 @@ export function createSimulation(photoStatus) {
     },
     /** The pending calls and timers of the process never run. */
     kill() {
-      oracle.noteKill({
+      oracle.recordKill({
         hasPendingWork: simulation.scheduler.hasSteps(),
         runningTakeId: simulation.select(findRunningTake)?.takeId,
       });

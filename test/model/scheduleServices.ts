@@ -28,19 +28,19 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
     return true;
   }
 
-  function schedule(name, method, lane = null) {
+  function scheduleMethod(name, method, queueName = null) {
     return (...args) =>
       scheduler.scheduleCall(() => {
         if (consumeFault(name)) {
           throw new CodedError('test/fault', `${name} failed`);
         }
         return method(...args);
-      }, lane);
+      }, queueName);
   }
 
-  const scheduleMethods = (service, names, lane = null) =>
+  const scheduleMethods = (service, names, queueName = null) =>
     Object.fromEntries(
-      names.map(name => [name, schedule(name, service[name], lane)]),
+      names.map(name => [name, scheduleMethod(name, service[name], queueName)]),
     );
 
   function scheduleIndexAccess(name, onSuccess = _text => {}) {
@@ -48,7 +48,7 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
       key === TAKE_INDEX_KEY
         ? scheduler.scheduleCall(() => {
             if (consumeFault(name)) {
-              oracle.noteIndexFault();
+              oracle.recordIndexFault();
               throw new CodedError('test/fault', `${name} failed`);
             }
             onSuccess(text);
@@ -80,7 +80,7 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
       keyValueStorage: {
         ...keyValueStorage,
         getItem: scheduleIndexAccess('getItem'),
-        setItem: scheduleIndexAccess('setItem', oracle.noteIndexWrite),
+        setItem: scheduleIndexAccess('setItem', oracle.recordIndexWrite),
       },
       recorder: {
         ...recorder,
@@ -88,7 +88,7 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
         ...scheduleMethods(recorder, ['createThumbnail']),
         async start(config) {
           const takeId = config.clips[0].path.split('/').at(-2);
-          oracle.check(
+          oracle.checkInvariant(
             keyValueStorage.items.get(TAKE_INDEX_KEY)?.includes(takeId) ||
               oracle.getIndexFaultCount() > process.indexFaultCountAtRecord,
             'a take starts before its index write',
@@ -102,7 +102,9 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
         async finalizeTake(clips) {
           const results = [];
           for (const clip of clips) {
-            results.push(await schedule('finalizeTake', finalizeClip)(clip));
+            results.push(
+              await scheduleMethod('finalizeTake', finalizeClip)(clip),
+            );
           }
           return results;
         },
@@ -116,24 +118,27 @@ export function scheduleServices(services, {scheduler, faults, oracle}) {
       photoLibrary: {
         ...photoLibrary,
         async saveVideo(path) {
-          oracle.check(++pendingSaveCount === 1, 'two saves run at once');
-          return schedule('saveVideo', async () => {
+          oracle.checkInvariant(
+            ++pendingSaveCount === 1,
+            'two saves run at once',
+          );
+          return scheduleMethod('saveVideo', async () => {
             const assetId = await photoLibrary.saveVideo(path);
-            oracle.noteSave(path, assetId);
+            oracle.recordSave(path, assetId);
             return assetId;
           })().finally(() => pendingSaveCount--);
         },
       },
       shareSheet: {
-        shareFiles: schedule('shareFiles', paths => {
+        shareFiles: scheduleMethod('shareFiles', paths => {
           const takeId = paths[0].split('/').at(-2);
-          const noteClose = oracle.noteShare(
+          const recordClose = oracle.recordShare(
             paths,
             process.shareRequests.get(takeId),
           );
           return new Promise(resolve =>
             openShares.push(() => {
-              noteClose();
+              recordClose();
               resolve();
             }),
           );

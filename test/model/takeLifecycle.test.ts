@@ -17,17 +17,17 @@ const SEQUENCE_COUNT = 2000;
 const TIMEOUT_MS = 600_000;
 
 async function checkIdleState(simulation) {
-  await simulation.settle();
+  await simulation.runAllSteps();
   simulation.faults.clear();
   await simulation.advanceTime(RETRY_DELAY_MS);
-  await simulation.settle();
+  await simulation.runAllSteps();
   simulation.oracle.checkIdleState(simulation.store.getState());
 }
 
 /** Removes every obstacle and answers every take, as a user would. */
 async function saveRemainingTakes(simulation) {
-  const {device, dispatch, select, process, settle} = simulation;
-  simulation.oracle.noteConsent();
+  const {device, dispatch, select, process, runAllSteps} = simulation;
+  simulation.oracle.recordConsent();
   device.fileSystem.capacityBytes = 1e12;
   device.permissions.statuses.photos = 'granted';
   while (process.hasOpenShare()) {
@@ -35,16 +35,16 @@ async function saveRemainingTakes(simulation) {
   }
   closeScreens(simulation);
   dispatch(stopRecording());
-  await settle();
+  await runAllSteps();
   dispatch(saveAllTakes());
-  await settle();
+  await runAllSteps();
   select(selectRecoveryTakes).forEach(({id}) => dispatch(discardTake(id)));
-  await settle();
+  await runAllSteps();
 }
 
 async function checkFinalState(simulation) {
   await simulation.advanceTime(HOUR_MS);
-  await simulation.settle();
+  await simulation.runAllSteps();
   const index = simulation.device.keyValueStorage.items.get(TAKE_INDEX_KEY);
   simulation.oracle.checkFinalState(
     simulation.select(selectLatestTake)?.id,

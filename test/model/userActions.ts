@@ -15,11 +15,11 @@ const ORIENTATION_SETS = [
   ['portrait', 'landscape'],
 ];
 
-export const pick = (items, choice) => items[choice % items.length];
+export const pickItem = (items, choice) => items[choice % items.length];
 
 export function pickVisibleTake({select}, choice) {
   const takes = [select(selectLatestTake), ...select(selectTakesNotInPhotos)];
-  return pick(takes.filter(Boolean), choice);
+  return pickItem(takes.filter(Boolean), choice);
 }
 
 export function tapRecord({dispatch, select, process, oracle}) {
@@ -35,9 +35,9 @@ export async function isCapturing(recorder) {
 
 export async function captureFrames({recorder, oracle, advanceTime}, choice) {
   if (await isCapturing(recorder)) {
-    recorder.captureFor(pick([1000, 10_000, 90_000], choice));
+    recorder.captureFor(pickItem([1000, 10_000, 90_000], choice));
     recorder.recordingConfig.clips.forEach(({path}) =>
-      oracle.noteCapture(path),
+      oracle.recordCapture(path),
     );
   }
   await advanceTime(1000);
@@ -45,7 +45,7 @@ export async function captureFrames({recorder, oracle, advanceTime}, choice) {
 
 export async function startTake(simulation, choice) {
   tapRecord(simulation);
-  await simulation.settle();
+  await simulation.runAllSteps();
   await captureFrames(simulation, choice);
 }
 
@@ -58,7 +58,7 @@ export function tapShare(simulation, choice) {
       indexFaultCount: oracle.getIndexFaultCount(),
     });
   }
-  dispatch(shareClips(take?.id, pick(ORIENTATION_SETS, choice)));
+  dispatch(shareClips(take?.id, pickItem(ORIENTATION_SETS, choice)));
 }
 
 export function tapRecordOnFullDisk(simulation) {

@@ -43,7 +43,7 @@ function listResourceNames(path) {
 }
 
 describe('the manifest', () => {
-  it('merges with the libraries into the needed permissions only', () => {
+  test('merges with the libraries into the needed permissions only', () => {
     const permissions = Object.keys(dependencies)
       .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
       .filter(path => existsSync(resolveProjectPath(path)))
@@ -63,24 +63,24 @@ describe('the manifest', () => {
     ]);
   });
 
-  it('turns backup off', () => {
+  test('turns backup off', () => {
     expect(manifest.application).toMatchObject({
       allowBackup: 'false',
       dataExtractionRules: '@xml/data_extraction_rules',
     });
   });
 
-  it('locks the activity to portrait', () => {
+  test('locks the activity to portrait', () => {
     expect(manifest.application.activity.screenOrientation).toBe('portrait');
   });
 });
 
 describe('the resources', () => {
-  it.each(xmlPaths)('%s is well-formed', path => {
+  test.each(xmlPaths)('%s is well-formed', path => {
     expect(XMLValidator.validate(readProjectFile(path))).toBe(true);
   });
 
-  it('define each name that is referred to', () => {
+  test('define each name that is referred to', () => {
     const references = xmlPaths.flatMap(
       path => readProjectFile(path).match(/(?<=@)\w+\/\w+/g) ?? [],
     );
@@ -89,14 +89,14 @@ describe('the resources', () => {
     );
   });
 
-  it('let the share provider serve the takes directory', () => {
+  test('let the share provider serve the takes directory', () => {
     const {paths} = parseXml(
       `${MAIN_DIRECTORY}/res/xml/share_download_paths.xml`,
     );
     expect(paths['files-path'].path).toBe('takes/');
   });
 
-  it.each(ICON_FONT_NAMES)('include the installed version of %s', name => {
+  test.each(ICON_FONT_NAMES)('include the installed version of %s', name => {
     const copy = readProjectFile(`${MAIN_DIRECTORY}/assets/fonts/${name}`);
     expect(copy === readProjectFile(`${ICON_FONT_DIRECTORY}/${name}`)).toBe(
       true,
@@ -105,13 +105,13 @@ describe('the resources', () => {
 });
 
 describe('the build', () => {
-  it('requires API 30, where saving to the gallery needs no permission', () => {
+  test('requires API 30, where saving to the gallery needs no permission', () => {
     expect(readProjectFile('android/build.gradle')).toContain(
       'minSdkVersion = 30',
     );
   });
 
-  it('signs a release with the upload key only', () => {
+  test('signs a release with the upload key only', () => {
     const [releaseBlock] = readProjectFile('android/app/build.gradle').match(
       /\brelease \{[^}]*\}/,
     );
@@ -120,26 +120,26 @@ describe('the build', () => {
     ]);
   });
 
-  it('bundles a release from index.js', () => {
+  test('bundles a release from index.js', () => {
     expect(readProjectFile('android/app/build.gradle')).toContain(
       'entryFile = file("../../index.js")',
     );
   });
 
-  it("keeps the plugin's hermesc flags, which check:bundles uses", () => {
+  test("keeps the plugin's hermesc flags, which check:bundles uses", () => {
     expect(readProjectFile('android/app/build.gradle')).not.toContain(
       'hermesFlags',
     );
   });
 
-  it('loads the dev entry point in debug builds only', () => {
+  test('loads the dev entry point in debug builds only', () => {
     expect(readKotlinFile('MainApplication')).toContain(
       'if (BuildConfig.DEBUG) "dev/index" else "index"',
     );
   });
 });
 
-it('emits the stop event that AppLifecycle listens to', () => {
+test('emits the stop event that AppLifecycle listens to', () => {
   expect(readKotlinFile('MainActivity')).toContain(
     `"${ACTIVITY_STOPPED_EVENT}"`,
   );

@@ -42,12 +42,12 @@ function getTargetSettings(configurationName) {
 }
 
 describe('the Xcode project', () => {
-  it.each([PROJECT_PATH, SCHEME_PATH])('defines each id of %s', path => {
+  test.each([PROJECT_PATH, SCHEME_PATH])('defines each id of %s', path => {
     const ids = new Set(readProjectFile(path).match(/\b[0-9A-F]{24}\b/g));
     expect(Object.keys(objectsById)).toEqual(expect.arrayContaining([...ids]));
   });
 
-  it('refers to existing files, apart from the output of CocoaPods', () => {
+  test('refers to existing files, apart from the output of CocoaPods', () => {
     const missingPaths = listObjects('PBXFileReference')
       .filter(({sourceTree}) => sourceTree !== 'BUILT_PRODUCTS_DIR')
       .map(({path}) => removeQuotes(path))
@@ -56,14 +56,14 @@ describe('the Xcode project', () => {
     expect(missingPaths).toEqual([]);
   });
 
-  it('compiles each Swift file', () => {
+  test('compiles each Swift file', () => {
     const fileNames = readdirSync(resolveProjectPath('ios/Bothways'));
     expect(listPhaseFileNames('PBXSourcesBuildPhase').sort()).toEqual(
       fileNames.filter(name => name.endsWith('.swift')),
     );
   });
 
-  it('copies the resources and the icon fonts', () => {
+  test('copies the resources and the icon fonts', () => {
     expect(listPhaseFileNames('PBXResourcesBuildPhase')).toEqual([
       'LaunchScreen.storyboard',
       'Images.xcassets',
@@ -72,31 +72,31 @@ describe('the Xcode project', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['Debug', 'dev/index.ts'],
     ['Release', 'index.js'],
   ])('bundles %s from %s', (configurationName, expectedEntry) => {
     expect(getTargetSettings(configurationName).ENTRY_FILE).toBe(expectedEntry);
   });
 
-  it('moves the debug information out of the release bytecode, as check:bundles does', () => {
+  test('moves the debug information out of the release bytecode, as check:bundles does', () => {
     expect(getTargetSettings('Release').SOURCEMAP_FILE).toBeDefined();
   });
 
-  it.each(['Debug', 'Release'])('builds %s for iPhones on iOS 17', name => {
+  test.each(['Debug', 'Release'])('builds %s for iPhones on iOS 17', name => {
     expect(getTargetSettings(name)).toMatchObject({
       IPHONEOS_DEPLOYMENT_TARGET: '17.0',
       TARGETED_DEVICE_FAMILY: 1,
     });
   });
 
-  it.each(['Debug', 'Release'])('gives %s the package version', name => {
+  test.each(['Debug', 'Release'])('gives %s the package version', name => {
     expect(getTargetSettings(name).MARKETING_VERSION).toBe(version);
   });
 });
 
 describe('Info.plist', () => {
-  it('explains camera, microphone and Photos access, and no other', () => {
+  test('explains camera, microphone and Photos access, and no other', () => {
     const descriptions = Object.entries(info).filter(([key]) =>
       key.endsWith('UsageDescription'),
     );
@@ -110,22 +110,25 @@ describe('Info.plist', () => {
     });
   });
 
-  it('registers the icon fonts', () => {
+  test('registers the icon fonts', () => {
     expect(info.UIAppFonts).toEqual(ICON_FONT_NAMES);
   });
 
-  it('makes the interface dark and portrait', () => {
-    expect(info).toMatchObject({
-      UIUserInterfaceStyle: 'Dark',
-      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
-    });
+  test('makes the interface dark', () => {
+    expect(info.UIUserInterfaceStyle).toBe('Dark');
   });
 
-  it('lets react-native-navigation control the status bar', () => {
+  test('locks the interface to portrait', () => {
+    expect(info.UISupportedInterfaceOrientations).toEqual([
+      'UIInterfaceOrientationPortrait',
+    ]);
+  });
+
+  test('lets react-native-navigation control the status bar', () => {
     expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
   });
 
-  it('names the scene delegate', () => {
+  test('names the scene delegate', () => {
     const {UISceneConfigurations} = info.UIApplicationSceneManifest;
     expect(
       UISceneConfigurations.UIWindowSceneSessionRoleApplication,
@@ -136,14 +139,14 @@ describe('Info.plist', () => {
 });
 
 describe('the privacy manifest', () => {
-  it('gives a reason for reading the free space', () => {
+  test('gives a reason for reading the free space', () => {
     expect(privacy.NSPrivacyAccessedAPITypes).toContainEqual({
       NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
       NSPrivacyAccessedAPITypeReasons: ['85F4.1', 'E174.1'],
     });
   });
 
-  it('declares collected data exactly when a telemetry endpoint is set', () => {
+  test('declares collected data exactly when a telemetry endpoint is set', () => {
     expect(privacy.NSPrivacyCollectedDataTypes.length > 0).toBe(
       TELEMETRY_ENDPOINT !== null,
     );
@@ -153,18 +156,18 @@ describe('the privacy manifest', () => {
 describe('the Podfile', () => {
   const podfile = readProjectFile('ios/Podfile');
 
-  it('sets up a handler for each permission', () => {
+  test('sets up a handler for each permission', () => {
     expect(podfile).toContain(
       'setup_permissions(%w[Camera Microphone PhotoLibraryAddOnly])',
     );
   });
 
-  it('builds React Native from source, as react-native-navigation does', () => {
+  test('builds React Native from source, as react-native-navigation does', () => {
     expect(podfile).toContain("ENV['RCT_USE_PREBUILT_RNCORE'] = '0'");
   });
 });
 
-it('has a 1024 pixel icon without alpha, as the App Store requires', () => {
+test('has a 1024 pixel icon without alpha, as the App Store requires', () => {
   const directory = 'ios/Bothways/Images.xcassets/AppIcon.appiconset';
   const {images} = JSON.parse(readProjectFile(`${directory}/Contents.json`));
   const png = readFileSync(

@@ -13,7 +13,7 @@ const filePatches = readdirSync(resolveProjectPath('patches'))
   }));
 
 // An install with --ignore-scripts skips the patches, and only a phone would show it.
-it.each(filePatches)('$path is patched', ({path, addedLines}) => {
+test.each(filePatches)('$path is patched', ({path, addedLines}) => {
   const source = readProjectFile(path);
   expect(addedLines.filter(line => !source.includes(line))).toEqual([]);
 });
