@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {stopRecording} from '../../store/recording/thunks';
+import {suspendCalls} from '../../test/fakes/serviceFaults';
 import {
   launchApp,
   pressControl,
@@ -41,6 +42,15 @@ test('opened during a save, waits for the new take instead of showing the previo
   await pressControl('Latest Take');
   expect(screen.getByText('Saving your take…')).toBeOnTheScreen();
   await resumeSaves();
+  expect(screen.getByText('0:03')).toBeOnTheScreen();
+});
+
+test('opened while the files are closing, waits for the new take', async () => {
+  const app = await launchWithTake();
+  const resumeStop = suspendCalls(app.recorder, 'stop');
+  await recordTake(app, 3000);
+  await pressControl('Latest Take');
+  await runAction(resumeStop);
   expect(screen.getByText('0:03')).toBeOnTheScreen();
 });
 

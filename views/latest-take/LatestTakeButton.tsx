@@ -8,6 +8,7 @@ import {useAnnouncement} from '../../components/useAnnouncement';
 import {colors} from '../../helpers/theme';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {openScreen} from '../../store/navigation';
+import {selectRecordingStatus} from '../../store/recording/slice';
 import {
   selectIsNewTakeSaving,
   selectLatestTake,
@@ -19,12 +20,14 @@ export function LatestTakeButton(): ReactElement {
   const dispatch = useAppDispatch();
   const take = useAppSelector(selectLatestTake);
   const isSaving = useAppSelector(selectIsNewTakeSaving);
+  const isStopping = useAppSelector(selectRecordingStatus) === 'stopping';
   const shownTake = isSaving ? null : take;
   const savingText = intl.formatMessage(messages.savingTitle);
   const emptyHint = isSaving
     ? savingText
     : intl.formatMessage(messages.emptyTitle);
-  useAnnouncement(isSaving ? savingText : null);
+  // The end of the recording is announced first.
+  useAnnouncement(isSaving && !isStopping ? savingText : null);
   return (
     <Touchable
       aria-label={intl.formatMessage(messages.title)}
