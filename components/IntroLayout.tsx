@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {clamp} from '../domain/math';
 import {spacing} from '../helpers/theme';
 import {AppText} from './AppText';
 import {SceneArtwork} from './SceneArtwork';
+import {ScrollArea} from './ScrollArea';
 
 type Props = {
   title: ReactNode;
@@ -35,8 +36,7 @@ export function IntroLayout({
     height - insets.top - paddingBottom - contentHeight * fontScale;
   return (
     <View style={[styles.screen, {paddingTop: insets.top, paddingBottom}]}>
-      <ScrollView
-        alwaysBounceVertical={false}
+      <ScrollArea
         contentContainerStyle={[
           styles.content,
           freeHeight > MIN_SPACIOUS_HEIGHT && styles.spacious,
@@ -53,7 +53,7 @@ export function IntroLayout({
           </AppText>
         </View>
         {children}
-      </ScrollView>
+      </ScrollArea>
       <View style={styles.footer}>{footer}</View>
     </View>
   );

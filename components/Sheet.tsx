@@ -1,11 +1,5 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -18,6 +12,7 @@ import {colors, motion, radii, spacing} from '../helpers/theme';
 import {AppText} from './AppText';
 import {CloseButton} from './CloseButton';
 import {useCloseScreen} from './screenContext';
+import {ScrollArea} from './ScrollArea';
 
 type Props = {
   title?: string;
@@ -104,12 +99,11 @@ export function Sheet({
         {hasList ? (
           children
         ) : (
-          <ScrollView
-            alwaysBounceVertical={false}
+          <ScrollArea
             style={styles.scroll}
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
         <View style={styles.closeButton}>

@@ -4,11 +4,8 @@ import {colors, radii, spacing} from '../../helpers/theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 
-/** One sentence per line. Renders nothing without a sentence. */
-export function Notice({texts}: {texts: string[]}): ReactElement | null {
-  if (texts.length === 0) {
-    return null;
-  }
+/** One sentence per line. */
+export function Notice({texts}: {texts: string[]}): ReactElement {
   return (
     <View accessible style={styles.notice}>
       <Icon name="info-circle" size={16} color="accent" />

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useIntl} from 'react-intl';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FadeInView} from '../../components/FadeInView';
 import {messages as commonMessages} from '../../components/messages';
+import {ScrollArea} from '../../components/ScrollArea';
 import {Note} from '../../components/Note';
 import {useBackHandler} from '../../components/screenContext';
 import {useAnnouncement} from '../../components/useAnnouncement';
@@ -39,9 +40,7 @@ export function LapsedProPrompt({onConfirm, onCancel}: Props): ReactElement {
           styles.panel,
           {paddingBottom: Math.max(insets.bottom, spacing.md)},
         ]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
+        <ScrollArea contentContainerStyle={styles.content}>
           <AppText variant="title" isCentered accessibilityRole="header">
             {title}
           </AppText>
@@ -63,7 +62,7 @@ export function LapsedProPrompt({onConfirm, onCancel}: Props): ReactElement {
               />
             ))}
           </View>
-        </ScrollView>
+        </ScrollArea>
         <Button
           label={intl.formatMessage(messages.record)}
           onPress={onConfirm}
