@@ -3,7 +3,7 @@ import {Fragment, type ReactElement} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import type {RecordingPlan} from '../../../domain/format/types';
-import {colors, radii, spacing} from '../../../helpers/theme';
+import {colors, radii} from '../../../helpers/theme';
 import {
   selectHasPerStreamControls,
   selectSelectedStreamIndex,
@@ -13,7 +13,7 @@ import {settingsChanged} from '../../../store/settings';
 import {cameraMessages, messages} from '../messages';
 import {UprightButton} from '../UprightButton';
 import {ClipOverlay} from './ClipOverlay';
-import {getDualFrames, isWideOnScreen} from './layout';
+import {getDualFrames, isWideOnScreen, LAYOUT_BUTTON_GUTTER} from './layout';
 import {StreamView} from './StreamView';
 
 /** Each stream clipped to its crop, side by side or as picture in picture. */
@@ -90,5 +90,11 @@ const styles = StyleSheet.create({
   rounded: {borderRadius: radii.media},
   onTop: {zIndex: 1},
   inset: {boxShadow: `0 0 0 2px ${colors.background}`},
-  layoutButton: {position: 'absolute', top: '42%', right: spacing.xs},
+  layoutButton: {
+    position: 'absolute',
+    top: '42%',
+    right: 0,
+    width: LAYOUT_BUTTON_GUTTER,
+    alignItems: 'center',
+  },
 });

@@ -11,6 +11,9 @@ const GAP = 6;
 const MAX_WIDE_HEIGHT_FRACTION = 0.41;
 const INSET_WIDTH_FRACTION = 0.46;
 
+/** The width beside the tall picture that holds the layout button and its margins. */
+export const LAYOUT_BUTTON_GUTTER = 52;
+
 /** Whether the clip is wider than high on the screen, which swaps when the phone is held sideways. */
 export function isWideOnScreen({previewCrop, streamSize}: ClipPlan): boolean {
   return (
@@ -43,7 +46,12 @@ export function getDualFrames(
     const width = area.width * INSET_WIDTH_FRACTION;
     const height = (width * WIDE_SIZE.height) / WIDE_SIZE.width;
     return {
-      tall: fitRect(TALL_SIZE, {x: 0, y: 0, ...area}),
+      tall: fitRect(TALL_SIZE, {
+        x: LAYOUT_BUTTON_GUTTER,
+        y: 0,
+        width: area.width - 2 * LAYOUT_BUTTON_GUTTER,
+        height: area.height,
+      }),
       wide: {
         x: area.width - width - MARGIN,
         y: area.height - height - MARGIN,
