@@ -1,5 +1,9 @@
 import {createIntl} from 'react-intl';
-import {formatTakeExtent, formatTakeTime} from './takeFormatters';
+import {
+  formatClipDuration,
+  formatTakeExtent,
+  formatTakeTime,
+} from './takeFormatters';
 
 const intl = createIntl({locale: 'en'});
 
@@ -12,6 +16,10 @@ test.each([
   expect(formatTakeTime(intl, {createdAt: date.toISOString()})).toMatch(
     expectedText,
   );
+});
+
+test('a clip shorter than a second does not read as 0:00', () => {
+  expect(formatClipDuration(270)).toBe('0:01');
 });
 
 test('omits the duration of a take that is not finalized', () => {

@@ -31,11 +31,16 @@ export function formatTakeTime(intl: IntlShape, {createdAt}: Take): string {
   });
 }
 
+/** A short time-lapse plays for less than a second, and would otherwise read as an empty clip. */
+export function formatClipDuration(durationMs: number): string {
+  return formatDuration(durationMs > 0 ? Math.max(durationMs, 1000) : 0);
+}
+
 /** For example `1:07 · 268 MB`. A take that is not finalized has no duration yet. */
 export function formatTakeExtent(take: Take): string {
   const size = formatBytes(getTakeSizeBytes(take));
   return take.durationMs > 0
-    ? joinDetails(formatDuration(take.durationMs), size)
+    ? joinDetails(formatClipDuration(take.durationMs), size)
     : size;
 }
 

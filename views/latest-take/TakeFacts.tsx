@@ -2,14 +2,11 @@ import type {ReactElement} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {formatClipDuration} from '../../components/take/takeFormatters';
 import {getContainers} from '../../domain/take/takePaths';
 import {getMeasuredFps} from '../../domain/take/takeQueries';
 import type {Take} from '../../domain/take/types';
-import {
-  CODEC_LABELS,
-  formatDuration,
-  joinDetails,
-} from '../../helpers/formatters';
+import {CODEC_LABELS, joinDetails} from '../../helpers/formatters';
 import {colors, spacing, type ColorName} from '../../helpers/theme';
 import {messages, templates} from './messages';
 
@@ -36,7 +33,10 @@ export function TakeFacts({take}: {take: Take}): ReactElement {
   const measuredFps = take.droppedFrameCount > 0 ? getMeasuredFps(take) : null;
   return (
     <View style={styles.facts}>
-      <Fact label={messages.duration} value={formatDuration(take.durationMs)} />
+      <Fact
+        label={messages.duration}
+        value={formatClipDuration(take.durationMs)}
+      />
       <Fact
         label={messages.frameRate}
         value={intl.formatMessage(templates.fps, {

@@ -61,7 +61,7 @@ export const templates = defineMessages<{
   droppedFrames: {
     id: 'latestTake.droppedFrames',
     defaultMessage:
-      'Your phone could not hold {fps} fps and dropped {count, plural, one {# frame} other {# frames}}.',
+      'Your phone could not hold {fps}\u00a0fps and dropped {count, plural, one {# frame} other {# frames}}.',
   },
   onlyInPhotos: {
     id: 'latestTake.onlyInPhotos',

@@ -69,7 +69,7 @@ export const benefitMessages = defineMessages({
   watermark: {id: 'paywall.watermark', defaultMessage: 'No watermark'},
   watermarkDetail: {
     id: 'paywall.watermark.detail',
-    defaultMessage: 'In Dual Rear and Front + Back',
+    defaultMessage: 'In Dual Rear and Front\u00a0+\u00a0Back',
   },
   manual: {id: 'paywall.manual', defaultMessage: 'Manual controls'},
   manualDetail: {

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {Slider} from '../../components/Slider';
+import {formatClipDuration} from '../../components/take/takeFormatters';
 import {formatDuration} from '../../helpers/formatters';
 import {spacing} from '../../helpers/theme';
 import {messages, templates} from './messages';
@@ -36,7 +37,7 @@ export function TransportBar({
   const {status, positionMs, durationMs} = playback;
   const {icon, label} = TOGGLE_APPEARANCES[status];
   const position = formatDuration(positionMs);
-  const duration = formatDuration(durationMs);
+  const duration = formatClipDuration(durationMs);
   return (
     <View style={[styles.bar, !onToggleFullScreen && styles.padded]}>
       <IconButton

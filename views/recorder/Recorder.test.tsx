@@ -22,6 +22,13 @@ describe('before a take', () => {
     expect(screen.getByText('4 h 26 min left')).toBeVisible();
   });
 
+  test('no time is promised while there is too little space to start', async () => {
+    await launchRecorder({}, ({fileSystem}) => {
+      fileSystem.capacityBytes = 450_000_000;
+    });
+    expect(screen.queryByText(/min left$/)).toBeNull();
+  });
+
   test('Flip opens the front camera', async () => {
     const {recorder} = await launchRecorder();
     await pressControl('Flip camera');

@@ -46,7 +46,7 @@ export const messages = defineMessages({
   },
   proOffer: {
     id: 'settings.proOffer',
-    defaultMessage: '4K, log and manual controls',
+    defaultMessage: 'More quality, more control',
   },
   upgrade: {id: 'settings.upgrade', defaultMessage: 'Upgrade'},
   active: {id: 'settings.active', defaultMessage: 'Active'},

@@ -22,8 +22,8 @@ function selectMinutesLeft(state: RootState): number | null {
 export function TimeLeft(): ReactElement | null {
   const intl = useIntl();
   const minutesLeft = useAppSelector(selectMinutesLeft);
-  const isLow = useAppSelector(selectStorageLevel) !== 'normal';
-  if (minutesLeft === null) {
+  const storageLevel = useAppSelector(selectStorageLevel);
+  if (minutesLeft === null || storageLevel === 'full') {
     return null;
   }
   const hours = Math.floor(minutesLeft / 60);
@@ -31,7 +31,7 @@ export function TimeLeft(): ReactElement | null {
   return (
     <AppText
       variant="caption"
-      color={isLow ? 'accent' : 'textSecondary'}
+      color={storageLevel === 'low' ? 'accent' : 'textSecondary'}
       isNumeric
       isCompact
       numberOfLines={2}
