@@ -21,7 +21,7 @@ import {messages} from './messages';
 import {ProBadge} from './ProBadge';
 import {Touchable} from './Touchable';
 
-export type Segment<Value> = {
+type Segment<Value> = {
   value: Value;
   label: string;
   /** Shows the Pro badge. `onSelect` is still called, so that it can open the Paywall. */

@@ -15,7 +15,7 @@ export const BILLING_OUTCOMES = [
   'restricted',
 ] as const;
 
-export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 export type FakeBilling = Billing & {
   outcome: BillingOutcome;

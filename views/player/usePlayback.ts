@@ -4,8 +4,7 @@ import type {
   VideoPlayerProps,
 } from '../../services/VideoPlayer';
 
-export type PlaybackStatus =
-  'loading' | 'playing' | 'paused' | 'ended' | 'unplayable';
+type PlaybackStatus = 'loading' | 'playing' | 'paused' | 'ended' | 'unplayable';
 
 export type Playback = {
   status: PlaybackStatus;

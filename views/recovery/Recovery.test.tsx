@@ -44,9 +44,13 @@ test('shows the time, duration and size', async () => {
   expect(screen.getByText(/^Today, .* · 0:10 · 40 MB$/)).toBeOnTheScreen();
 });
 
+test('names the one readable clip of two', async () => {
+  await relaunchDuringTake([1]);
+  expect(screen.getByText(/Only the portrait clip/)).toBeOnTheScreen();
+});
+
 test('saves the one readable clip of two', async () => {
   const app = await relaunchDuringTake([1]);
-  expect(screen.getByText(/Only the portrait clip/)).toBeOnTheScreen();
   await pressControl('Save recovered clip');
   expect(app.photoLibrary.assets).toMatchObject([{outputSize: {width: 1080}}]);
 });

@@ -70,10 +70,15 @@ test('shares both clips of a take', async () => {
   expect(getSharedSuffixes(app)).toEqual(['Portrait.mov', 'Landscape.mov']);
 });
 
-test('saves a take, and closes when none is left', async () => {
+test('saves a take', async () => {
   const app = await openListWithEarlierTake();
   await pressControl('Save');
   expect(app.photoLibrary.assets).toHaveLength(4);
+});
+
+test('closes when no unsaved take is left', async () => {
+  await openListWithEarlierTake();
+  await pressControl('Save');
   expect(screen.queryByText('Not in Photos yet')).toBeNull();
 });
 
@@ -81,6 +86,11 @@ test('shows a running save', async () => {
   suspendSaves(await openListWithEarlierTake());
   await pressControl('Save');
   expect(screen.getByText('Saving to Photos…')).toBeOnTheScreen();
+});
+
+test('allows no discard during a save', async () => {
+  suspendSaves(await openListWithEarlierTake());
+  await pressControl('Save');
   expect(screen.getByRole('button', {name: 'Discard'})).toBeDisabled();
 });
 

@@ -20,7 +20,7 @@ export type Stream = {
   isTorchOn?: boolean;
 };
 
-export type FrameRequest = {
+type FrameRequest = {
   streamIndex: number;
   crop: Rect;
   deviceOrientation: DeviceOrientation;

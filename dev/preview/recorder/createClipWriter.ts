@@ -13,7 +13,7 @@ import type {BrowserFileSystem} from '../createBrowserFileSystem';
 import type {Cameras} from './createCameras';
 import {loadImage} from './loadImage';
 
-export type ClipWriter = {
+type ClipWriter = {
   writeFrame(frameIndex: number): Promise<void>;
   writeAudio(samples: Float32Array, firstSampleIndex: number): Promise<void>;
   close(): Promise<void>;
