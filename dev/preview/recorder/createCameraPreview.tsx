@@ -59,7 +59,9 @@ export function createCameraPreview(
     useEffect(() => {
       const canvas = canvasRef.current!;
       let drawnInputs: unknown[] = [];
-      const timer = setInterval(() => {
+      let timer = setTimeout(refreshPreview, FRAME_INTERVAL_MS);
+      function refreshPreview(): void {
+        const startMs = performance.now();
         const inputs = [
           canvas.clientWidth,
           canvas.clientHeight,
@@ -69,8 +71,14 @@ export function createCameraPreview(
           drawnInputs = inputs;
           drawPreview(canvas, cameras, streamIndex);
         }
-      }, FRAME_INTERVAL_MS);
-      return () => clearInterval(timer);
+        // Drawing takes at most half of the main thread, so that a slow log pass cannot starve the writers.
+        const drawMs = performance.now() - startMs;
+        timer = setTimeout(
+          refreshPreview,
+          Math.max(FRAME_INTERVAL_MS - drawMs, drawMs),
+        );
+      }
+      return () => clearTimeout(timer);
     }, [streamIndex]);
     return (
       <View style={style}>
