@@ -12,7 +12,7 @@ import {selectBytesToFree, type SaveStatus} from '../../store/takes/selectors';
 import {ClipPair} from './ClipPair';
 import {ClipStage} from './ClipStage';
 import {getNoticeTexts} from './getNoticeTexts';
-import {TakeFacts} from './TakeFacts';
+import {TakeMetadata} from './TakeMetadata';
 
 type Props = {take: Take; status: SaveStatus};
 
@@ -60,7 +60,7 @@ export function TakeDetails({take, status}: Props): ReactElement {
         </View>
       )}
       <Clips take={take} bounds={bounds} />
-      {status !== 'unreadable' && <TakeFacts take={take} />}
+      {status !== 'unreadable' && <TakeMetadata take={take} />}
     </>
   );
 }

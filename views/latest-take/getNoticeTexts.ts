@@ -10,7 +10,7 @@ import type {Take} from '../../domain/take/types';
 import type {SaveStatus} from '../../store/takes/selectors';
 import {messages, templates} from './messages';
 
-type Situation = {
+type NoticeParams = {
   take: Take;
   status: SaveStatus;
   bytesToFree: number;
@@ -20,7 +20,7 @@ type Situation = {
 /** One sentence for each way in which the take differs from two saved, playable clips. */
 export function getNoticeTexts(
   intl: IntlShape,
-  {take, status, bytesToFree, isTakeActive}: Situation,
+  {take, status, bytesToFree, isTakeActive}: NoticeParams,
 ): string[] {
   const [firstClip, secondClip] = getUsableClips(take);
   if (!firstClip) {

@@ -10,12 +10,12 @@ import {CODEC_LABELS, joinDetails} from '../../helpers/formatters';
 import {colors, spacing, type ColorName} from '../../helpers/theme';
 import {messages, templates} from './messages';
 
-type FactProps = {label: MessageDescriptor; value: string; color?: ColorName};
+type FieldProps = {label: MessageDescriptor; value: string; color?: ColorName};
 
-function Fact({label, value, color}: FactProps): ReactElement {
+function Field({label, value, color}: FieldProps): ReactElement {
   const intl = useIntl();
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.field}>
       <AppText variant="overline" color="textSecondary">
         {intl.formatMessage(label)}
       </AppText>
@@ -26,18 +26,18 @@ function Fact({label, value, color}: FactProps): ReactElement {
   );
 }
 
-export function TakeFacts({take}: {take: Take}): ReactElement {
+export function TakeMetadata({take}: {take: Take}): ReactElement {
   const intl = useIntl();
   const {fps, codec} = take.effectiveFormat;
   const containers = getContainers(take).join(' + ');
   const measuredFps = take.droppedFrameCount > 0 ? getMeasuredFps(take) : null;
   return (
-    <View style={styles.facts}>
-      <Fact
+    <View style={styles.fields}>
+      <Field
         label={messages.duration}
         value={formatClipDuration(take.durationMs)}
       />
-      <Fact
+      <Field
         label={messages.frameRate}
         value={intl.formatMessage(templates.fps, {
           // Rounded down, so that a take with dropped frames never reads as the full rate.
@@ -45,7 +45,7 @@ export function TakeFacts({take}: {take: Take}): ReactElement {
         })}
         color={measuredFps === null ? 'text' : 'accent'}
       />
-      <Fact
+      <Field
         label={messages.format}
         value={joinDetails(CODEC_LABELS[codec], containers.toUpperCase())}
       />
@@ -54,7 +54,7 @@ export function TakeFacts({take}: {take: Take}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: {
+  fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.md,
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.separator,
   },
-  fact: {flexGrow: 1, gap: 2},
+  field: {flexGrow: 1, gap: 2},
 });
