@@ -36,6 +36,15 @@ export function isSideways(orientation: DeviceOrientation): boolean {
   return orientation === 'landscapeLeft' || orientation === 'landscapeRight';
 }
 
+/** The largest size with the aspect ratio of `content` that fits in `bounds`. */
+export function fitSize(content: Size, bounds: Size): Size {
+  const scale = Math.min(
+    bounds.width / content.width,
+    bounds.height / content.height,
+  );
+  return {width: content.width * scale, height: content.height * scale};
+}
+
 /** The factor that scales the largest crop of `source` to `output`. */
 export function getScaleFactor(source: Size, output: Size): number {
   return Math.max(output.width / source.width, output.height / source.height);

@@ -5,6 +5,7 @@ import {ActivityIndicator, Pressable, StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {ClipThumbnail} from '../../components/take/ClipThumbnail';
 import {MessagePanel} from '../../components/take/MessagePanel';
+import {fitSize} from '../../domain/format/geometry';
 import type {Clip} from '../../domain/take/types';
 import {useServices} from '../../helpers/servicesContext';
 import {colors, radii, spacing} from '../../helpers/theme';
@@ -14,14 +15,6 @@ import type {Playback} from './usePlayback';
 type Props = {clip: Clip; playback: Playback; isFullScreen: boolean};
 
 const BADGE_SIZE = 64;
-
-function fitInside(size: Size, bounds: Size): Size {
-  const scale = Math.min(
-    bounds.width / size.width,
-    bounds.height / size.height,
-  );
-  return {width: size.width * scale, height: size.height * scale};
-}
 
 /** The picture, at its own aspect ratio. A tap pauses or resumes it. */
 export function VideoStage({
@@ -59,7 +52,7 @@ export function VideoStage({
           style={[
             styles.frame,
             isPortrait && styles.rounded,
-            fitInside(clip, bounds),
+            fitSize(clip, bounds),
           ]}>
           <VideoPlayer
             key={videoProps.uri}

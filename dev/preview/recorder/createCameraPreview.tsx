@@ -1,11 +1,11 @@
 import type {DeviceOrientation} from 'bothways-recorder';
 import {useEffect, useRef, type ComponentType} from 'react';
 import {View} from 'react-native';
+import {WHOLE_FRAME} from '../../../domain/format/geometry';
 import type {CameraPreviewProps} from '../../../services/Recorder';
 import type {Cameras} from './createCameras';
 
 const FRAME_INTERVAL_MS = 40;
-const WHOLE_FRAME = {x: 0, y: 0, width: 1, height: 1};
 const CANVAS_STYLE = {
   position: 'absolute',
   width: '100%',

@@ -7,6 +7,7 @@ import type {
   Size,
 } from 'bothways-recorder';
 import sceneUrl from '../../../assets/scene.svg?url';
+import {isSideways, transposeSize} from '../../../domain/format/geometry';
 import {hardwareFixtures} from '../../hardwareFixtures';
 import type {PreviewOptions} from '../options';
 import {createLogPass, type LogPass, type Lut} from './createLogPass';
@@ -90,8 +91,8 @@ export async function createCameras(options: PreviewOptions): Promise<Cameras> {
         const {lens, formats} = hardwareFixtures[
           options.deviceFixture
         ].cameras.find(({id}) => id === cameraId)!;
-        const {width, height} = formats.find(({id}) => id === formatId)!;
-        return {lens, size: {width: height, height: width}};
+        const format = formats.find(({id}) => id === formatId)!;
+        return {lens, size: transposeSize(format)};
       });
     },
     closeSession() {
@@ -110,8 +111,8 @@ export async function createCameras(options: PreviewOptions): Promise<Cameras> {
     ],
     drawFrame(canvas, {streamIndex, crop, deviceOrientation, lut}) {
       const stream = cameras.streams[streamIndex]!;
-      const {width, height} = deviceOrientation.startsWith('landscape')
-        ? {width: stream.size.height, height: stream.size.width}
+      const {width, height} = isSideways(deviceOrientation)
+        ? transposeSize(stream.size)
         : stream.size;
       const sourceWidth = webcam?.videoWidth ?? scene.width;
       const sourceHeight = webcam?.videoHeight ?? scene.height;

@@ -1,5 +1,6 @@
 import type {Point, Rect, Size} from 'bothways-recorder';
 import type {ViewStyle} from 'react-native';
+import {fitSize} from '../../../domain/format/geometry';
 import type {ClipPlan} from '../../../domain/format/types';
 import {clamp} from '../../../domain/math';
 import type {DualLayout} from '../../../domain/settings';
@@ -24,12 +25,7 @@ export function isWideOnScreen({previewCrop, streamSize}: ClipPlan): boolean {
 
 /** The largest rectangle with the aspect ratio of `content`, centred in `bounds`. */
 export function fitRect(content: Size, bounds: Rect): Rect {
-  const scale = Math.min(
-    bounds.width / content.width,
-    bounds.height / content.height,
-  );
-  const width = content.width * scale;
-  const height = content.height * scale;
+  const {width, height} = fitSize(content, bounds);
   return {
     x: bounds.x + (bounds.width - width) / 2,
     y: bounds.y + (bounds.height - height) / 2,
